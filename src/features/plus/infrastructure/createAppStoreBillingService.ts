@@ -71,7 +71,7 @@ export function createAppStoreBillingService(appStore: AppStoreBillingModule): B
     openManage: () => appStore.showManageSubscriptions(),
 
     onEntitlementChanged(listener) {
-      const subscription = appStore.addListener('onTransactionUpdated', () => listener());
+      const subscription = appStore.addListener('onTransactionUpdated', listener);
       return () => subscription.remove();
     },
   };

@@ -108,7 +108,7 @@ export function createPlayBillingService(play: PlayBillingModule, storage: KeyVa
     },
 
     onEntitlementChanged(listener) {
-      const subscription = play.addListener('onPurchasesUpdated', () => listener());
+      const subscription = play.addListener('onPurchasesUpdated', listener);
       return () => subscription.remove();
     },
   };
