@@ -100,6 +100,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: usageDescriptions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // App Store Connect accepts the omission only with patches/expo-location, which removes the motion code.
         motionUsagePermission: false,
       },
     ],

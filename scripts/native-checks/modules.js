@@ -79,6 +79,15 @@ function defineModuleChecks() {
     }
   });
 
+  describe('expo-location patch', () => {
+    test('builds the iOS module from source without motion activity', () => {
+      const iosDirectory = path.join(REPOSITORY_ROOT, 'node_modules/expo-location/ios');
+      assert.doesNotMatch(readText(iosDirectory, 'LocationModule.swift'), /MotionActivity/);
+      assert.match(readText(iosDirectory, 'ExpoLocation.podspec'), /exclude_files = .*MotionActivity/);
+      assert.ok(autolinking.apple.configuration?.buildFromSource.includes('expo-location'));
+    });
+  });
+
   describe('AsyncStorage patch', () => {
     test('keeps the Android database after a failed open or a corruption report', () => {
       const source = readText(
