@@ -17,7 +17,6 @@ const ES_MODULE_PACKAGES = [
   'react-redux',
   'react-error-boundary',
   'p-timeout',
-  '@formatjs',
 ];
 
 const sharedConfig = {
@@ -62,5 +61,9 @@ const logicProject = {
 module.exports = {
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
   testTimeout: 60_000,
-  projects: [logicProject, createPlatformProject('ios', iosPreset), createPlatformProject('android', androidPreset)],
+  projects: [
+    logicProject,
+    createPlatformProject('ios', iosPreset),
+    createPlatformProject('android', androidPreset),
+  ],
 };

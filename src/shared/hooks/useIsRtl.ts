@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useIsRtl(): boolean {
+  return useServices().system.isRtl();
+}

@@ -1,0 +1,37 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DeviceLocale } from './SystemService';
+
+/** Dispatched after the first render and on every return to the foreground. */
+export const activateApp = createAction('system/activateApp');
+
+interface SystemState {
+  deviceLocale: DeviceLocale;
+  hasWriteFailed: boolean;
+}
+
+const initialState: SystemState = {
+  deviceLocale: { languageTags: [], firstWeekday: 1, uses24HourClock: true, usesOunces: false },
+  hasWriteFailed: false,
+};
+
+export const systemSlice = createSlice({
+  name: 'system',
+  initialState,
+  reducers: {
+    setDeviceLocale(state, { payload }: PayloadAction<DeviceLocale>) {
+      // Keeping the reference avoids rebuilding every formatter and screen on each foreground.
+      if (JSON.stringify(payload) !== JSON.stringify(state.deviceLocale)) state.deviceLocale = payload;
+    },
+    setWriteFailed(state, { payload }: PayloadAction<boolean>) {
+      state.hasWriteFailed = payload;
+    },
+  },
+  selectors: {
+    selectDeviceLocale: (state) => state.deviceLocale,
+    selectFirstWeekday: (state) => state.deviceLocale.firstWeekday,
+    selectHasWriteFailed: (state) => state.hasWriteFailed,
+  },
+});
+
+export const { setDeviceLocale, setWriteFailed } = systemSlice.actions;
+export const { selectDeviceLocale, selectFirstWeekday, selectHasWriteFailed } = systemSlice.selectors;
