@@ -1,0 +1,3 @@
+export interface PagerProps {
+  children: React.ReactNode;
+}

@@ -1,0 +1,3 @@
+export function CustomFoodsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenCravingCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CravingReasonScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CravingSupportScreen() {
+  return null;
+}

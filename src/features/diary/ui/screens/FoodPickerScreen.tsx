@@ -1,0 +1,3 @@
+export function FoodPickerScreen() {
+  return null;
+}

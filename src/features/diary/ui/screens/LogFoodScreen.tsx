@@ -1,0 +1,3 @@
+export function LogFoodScreen() {
+  return null;
+}

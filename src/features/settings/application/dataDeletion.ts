@@ -1,0 +1,38 @@
+import type { CoreServices } from '../../../app/Services';
+import type { AppThunk } from '../../../app/store/storeTypes';
+import { getSliceKey } from '../../../shared/storage/loadPersistedReducer';
+import { writeOrFreeSpace } from '../../../shared/storage/storageErrors';
+import { plusSlice } from '../../plus/application/plusSlice';
+
+const MARKER_KEY = 'deletion:pending';
+
+function isPurchaseKey(key: string): boolean {
+  return key === getSliceKey(plusSlice.name) || key.startsWith('billing:');
+}
+
+/** Commits to deleting all data and stops this store. The caller relaunches, which runs `finishDataDeletion`. */
+export function beginDataDeletion(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { storage, photoStorage, persistence }) => {
+    await writeOrFreeSpace(
+      () => storage.setItem(MARKER_KEY, 'true'),
+      () => photoStorage.deleteAllPhotos(),
+    );
+    await persistence.stop();
+  };
+}
+
+/** Runs at launch before any store exists. The marker goes last, so an interrupted deletion resumes. */
+export async function finishDataDeletion({
+  storage,
+  photoStorage,
+  reminderScheduler,
+}: CoreServices): Promise<void> {
+  if ((await storage.getItem(MARKER_KEY)) === null) return;
+  await photoStorage.deleteAllPhotos();
+  await photoStorage.clearCache();
+  await reminderScheduler.cancelReminders();
+  for (const key of await storage.getAllKeys()) {
+    if (key !== MARKER_KEY && !isPurchaseKey(key)) await storage.removeItem(key);
+  }
+  await storage.removeItem(MARKER_KEY);
+}

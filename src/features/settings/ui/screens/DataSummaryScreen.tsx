@@ -1,0 +1,3 @@
+export function DataSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ThemeScreen() {
+  return null;
+}

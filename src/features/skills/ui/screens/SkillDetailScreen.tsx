@@ -1,0 +1,3 @@
+export function SkillDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkillPlayerScreen() {
+  return null;
+}
