@@ -1,3 +1,21 @@
 import type { StartListening } from '../../../app/store/storeTypes';
+import { activateApp } from '../../../shared/system/systemSlice';
+import { refreshEntitlement } from './plusThunks';
 
-export function addPlusListeners(startListening: StartListening): void {}
+export function addPlusListeners(startListening: StartListening): void {
+  let isSubscribed = false;
+
+  startListening({
+    actionCreator: activateApp,
+    effect: async (_action, { dispatch, extra: { billing }, pause }) => {
+      const refresh = () => void dispatch(refreshEntitlement());
+      refresh();
+      if (isSubscribed) return;
+
+      isSubscribed = true;
+      const unsubscribe = billing.onEntitlementChanged(refresh);
+      // The pause ends only when the listeners are cleared, so a discarded store leaves no subscription behind.
+      await pause(new Promise(() => undefined)).finally(unsubscribe);
+    },
+  });
+}

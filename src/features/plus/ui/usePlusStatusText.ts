@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../shared/hooks/storeHooks';
+import { selectPlusStatus } from '../application/plusSelectors';
+
+/** One word for the current plan, such as "Free" or "Yearly". */
+export function usePlusStatusText(): string {
+  const { t } = useTranslation('plus');
+  return t(`status.${useAppSelector(selectPlusStatus)}`);
+}
