@@ -10,6 +10,8 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   isBusy?: boolean;
+  /** For a second confirmation: a double tap on the first one then lands on Cancel. */
+  isCancelFirst?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -17,13 +19,17 @@ interface ConfirmSheetProps {
 /** Asks before a destructive action. */
 export function ConfirmSheet(props: ConfirmSheetProps) {
   const { t } = useTranslation();
+  const cancelButton = (
+    <Button variant="surface" label={props.cancelLabel ?? t('actions.cancel')} onPress={props.onCancel} />
+  );
   return (
     <Sheet isVisible={props.isVisible} title={props.title} onClose={props.onCancel}>
       <Text color="textMuted" className="mb-2 text-center">
         {props.body}
       </Text>
+      {props.isCancelFirst && cancelButton}
       <Button variant="danger" label={props.confirmLabel} isBusy={props.isBusy} onPress={props.onConfirm} />
-      <Button variant="surface" label={props.cancelLabel ?? t('actions.cancel')} onPress={props.onCancel} />
+      {!props.isCancelFirst && cancelButton}
     </Sheet>
   );
 }
