@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { timestampSchema } from '../../../shared/date/dateSchemas';
+import { createTimestamp } from '../../../shared/date/timestamp';
 import { mergeEarliest } from '../../../shared/records/mergeEarliest';
 
 /** Each earned badge's `earnedAt`, keyed by its `badgeId`. */
@@ -17,12 +18,26 @@ export const badgesSlice = createSlice({
   name: 'badges',
   initialState,
   reducers: {
+    earnBadges: {
+      prepare: (badgeIds: string[]) => ({ payload: { badgeIds, earnedAt: createTimestamp() } }),
+      reducer(state, { payload }: PayloadAction<{ badgeIds: string[]; earnedAt: string }>) {
+        for (const badgeId of payload.badgeIds) state.earnedBadges[badgeId] = payload.earnedAt;
+        state.uncelebratedIds.push(...payload.badgeIds);
+      },
+    },
+    markCelebrated(state, { payload: badgeIds }: PayloadAction<readonly string[]>) {
+      state.uncelebratedIds = state.uncelebratedIds.filter((badgeId) => !badgeIds.includes(badgeId));
+    },
+    /** Restored badges are not celebrated again. */
     mergeEarnedBadges(state, { payload }: PayloadAction<EarnedBadges>) {
       state.earnedBadges = mergeEarliest(state.earnedBadges, payload);
     },
   },
-  selectors: { selectEarnedBadges: (state) => state.earnedBadges },
+  selectors: {
+    selectEarnedBadges: (state) => state.earnedBadges,
+    selectUncelebratedIds: (state) => state.uncelebratedIds,
+  },
 });
 
-export const { mergeEarnedBadges } = badgesSlice.actions;
-export const { selectEarnedBadges } = badgesSlice.selectors;
+export const { earnBadges, markCelebrated, mergeEarnedBadges } = badgesSlice.actions;
+export const { selectEarnedBadges, selectUncelebratedIds } = badgesSlice.selectors;

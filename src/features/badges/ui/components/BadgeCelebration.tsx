@@ -1,3 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../../../shared/hooks/storeHooks';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { Button, playHaptic, Sheet } from '../../../../shared/ui';
+import { markCelebrated, selectUncelebratedIds } from '../../application/badgesSlice';
+import { BADGES, type Badge } from '../../domain/badges';
+import { BadgeCaption } from './BadgeCaption';
+import { Confetti } from './Confetti';
+import { Medallion } from './Medallion';
+
+/** Lets a closing sheet or a screen transition finish, and gathers the badges that one action earns. */
+const CELEBRATION_DELAY_MS = 600;
+
+function SingleBadge({ badge }: { badge: Badge }) {
+  return (
+    <View className="gap-1 pb-2">
+      <View className="items-center py-7">
+        <Confetti />
+        <Medallion badge={badge} size={144} />
+      </View>
+      <BadgeCaption badge={badge} />
+    </View>
+  );
+}
+
+function SeveralBadges({ badges }: { badges: readonly Badge[] }) {
+  const isCompact = useIsCompact();
+  return (
+    <View className="flex-row flex-wrap justify-center gap-y-4 pb-2 pt-6">
+      <View className="absolute inset-x-0 top-0 h-36">
+        <Confetti heightScale={0.7} />
+      </View>
+      {badges.map((badge) => (
+        <View key={badge.id} className={`items-center gap-2 px-1 ${isCompact ? 'w-full' : 'w-1/2'}`}>
+          <Medallion badge={badge} size={96} />
+          <BadgeCaption badge={badge} variant="heading" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One sheet for all newly earned badges. It waits until the tabs have the focus, so it never interrupts a flow. */
 export function BadgeCelebration() {
-  return null;
+  const { t } = useTranslation('badges');
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const uncelebratedIds = useAppSelector(selectUncelebratedIds);
+  // Kept after dismissal, so that the sheet does not empty while it fades out.
+  const [shownIds, setShownIds] = useState<readonly string[]>([]);
+
+  useEffect(() => {
+    if (!isFocused || uncelebratedIds.length === 0) return;
+    const timer = setTimeout(() => {
+      setShownIds(uncelebratedIds);
+      playHaptic('success');
+    }, CELEBRATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, uncelebratedIds]);
+
+  const badges = BADGES.filter((badge) => shownIds.includes(badge.id));
+  const onlyBadge = badges.length === 1 ? badges[0] : undefined;
+  const dismiss = () => dispatch(markCelebrated(shownIds));
+
+  return (
+    <Sheet
+      isVisible={isFocused && badges.some((badge) => uncelebratedIds.includes(badge.id))}
+      title={onlyBadge ? t('celebration.single') : t('celebration.several', { count: badges.length })}
+      onClose={dismiss}
+    >
+      {onlyBadge ? <SingleBadge badge={onlyBadge} /> : <SeveralBadges badges={badges} />}
+      <Button label={t('celebration.dismiss')} onPress={dismiss} />
+    </Sheet>
+  );
 }

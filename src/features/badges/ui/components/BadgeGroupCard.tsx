@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Text } from '../../../../shared/ui';
+import type { BadgeGroup } from '../../domain/badges';
+import type { BadgeStatus } from '../useBadgeStatuses';
+import { BadgeCell } from './BadgeCell';
+
+interface BadgeGroupCardProps {
+  group: BadgeGroup;
+  statuses: readonly BadgeStatus[];
+  onSelect: (badgeId: string) => void;
+}
+
+export function BadgeGroupCard({ group, statuses, onSelect }: BadgeGroupCardProps) {
+  const { t } = useTranslation('badges');
+  const earnedCount = statuses.filter((status) => status.earnedDate !== null).length;
+  return (
+    <Card className="gap-3 px-2 py-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-2">
+        <Text role="heading" variant="heading" className="shrink">
+          {t(`groups.${group}`)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('progress', { value: earnedCount, total: statuses.length })}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap justify-center gap-y-4">
+        {statuses.map((status) => (
+          <BadgeCell key={status.badge.id} status={status} onPress={() => onSelect(status.badge.id)} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
+import { Spinner, Text, Touchable } from '../../../../shared/ui';
+import type { BillingActions } from '../useBillingActions';
+
+function Link({ label, isBusy = false, onPress }: { label: string; isBusy?: boolean; onPress: () => void }) {
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      className="min-w-11 max-w-full items-center justify-center"
+      onPress={onPress}
+    >
+      <Text variant="caption" weight="medium" color="accent" style={{ opacity: isBusy ? 0 : 1 }}>
+        {label}
+      </Text>
+      {isBusy && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function PlusLinks({ actions }: { actions: BillingActions }) {
+  const { t } = useTranslation('plus');
+  const navigation = useAppNavigation();
+  return (
+    <View>
+      <Text variant="caption" color="textMuted" className="text-center">
+        {t('optional')}
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        <Link label={t('restore')} isBusy={actions.runningAction === 'restore'} onPress={actions.restore} />
+        <Link label={t('manage')} isBusy={actions.runningAction === 'manage'} onPress={actions.manage} />
+        <Link label={t('terms')} onPress={() => navigation.navigate('Terms')} />
+        <Link label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
+      </View>
+    </View>
+  );
+}
