@@ -24,9 +24,14 @@ export const recentFoodsSlice = createSlice({
         ...state.foods.filter((food) => food.categoryId !== categoryId),
       ];
     },
+    /** Appends the foods that the list lacks. */
+    mergeRecentFoods({ foods }, { payload }: PayloadAction<RecentFood[]>) {
+      const knownIds = new Set(foods.map((food) => food.categoryId));
+      foods.push(...payload.filter((food) => !knownIds.has(food.categoryId)));
+    },
   },
   selectors: { selectRecentFoods: (state) => state.foods },
 });
 
-export const { recordRecentFood } = recentFoodsSlice.actions;
+export const { recordRecentFood, mergeRecentFoods } = recentFoodsSlice.actions;
 export const { selectRecentFoods } = recentFoodsSlice.selectors;
