@@ -8,7 +8,11 @@ export interface DeviceCall {
     | 'copyPhoto'
     | 'deletePhoto'
     | 'deleteAllPhotos'
-    | 'clearCache';
+    | 'clearCache'
+    | 'readBackup'
+    | 'writeBackup'
+    | 'deleteBackup'
+    | 'shareCsv';
   /** The storage key, path or URI. */
   target: string;
 }

@@ -31,7 +31,7 @@ export function createFakeServices(disk: FakeDisk = { values: new Map(), photoFi
     locationProvider: new FakeLocationProvider(),
     reminderScheduler: new FakeReminderScheduler(),
     billing: new FakeBillingService(),
-    backupFiles: new FakeBackupFiles(photoStorage),
+    backupFiles: new FakeBackupFiles(photoStorage, faults),
   } satisfies CoreServices;
   return { ...services, disk, faults };
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { timestampSchema } from '../../../shared/date/dateSchemas';
 
@@ -14,8 +14,19 @@ const initialState: v.InferOutput<typeof backupFormat.schema> = {
 export const backupSlice = createSlice({
   name: 'backup',
   initialState,
-  reducers: {},
-  selectors: { selectLastBackupAt: (state) => state.lastBackupAt },
+  reducers: {
+    recordBackup(state, { payload: createdAt }: PayloadAction<string>) {
+      state.lastBackupAt = createdAt;
+    },
+    dismissBackupReminder(state) {
+      state.isReminderDismissed = true;
+    },
+  },
+  selectors: {
+    selectLastBackupAt: (state) => state.lastBackupAt,
+    selectIsReminderEnabled: (state) => state.lastBackupAt === null && !state.isReminderDismissed,
+  },
 });
 
-export const { selectLastBackupAt } = backupSlice.selectors;
+export const { recordBackup, dismissBackupReminder } = backupSlice.actions;
+export const { selectLastBackupAt, selectIsReminderEnabled } = backupSlice.selectors;
