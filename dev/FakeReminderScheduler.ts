@@ -3,7 +3,13 @@ import { FakePermission } from './FakePermission';
 
 export class FakeReminderScheduler extends FakePermission implements ReminderScheduler {
   reminders: readonly Reminder[] = [];
+  channelName: string | null = null;
   private readonly listeners = new Set<() => void>();
+
+  setUpChannel(name: string): Promise<void> {
+    this.channelName = name;
+    return Promise.resolve();
+  }
 
   replaceReminders(reminders: readonly Reminder[]): Promise<void> {
     this.reminders = reminders;

@@ -1,3 +1,26 @@
 import type { StartListening } from '../../../app/store/storeTypes';
+import { activateApp } from '../../../shared/system/systemSlice';
+import { selectLocalization } from '../../preferences/application/languageSelectors';
+import { haveReminderInputsChanged, planReminders } from './planReminders';
 
-export function addReminderListeners(startListening: StartListening): void {}
+export function addReminderListeners(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      activateApp.match(action) || haveReminderInputsChanged(state, previousState),
+    effect: async (_action, { cancelActiveListeners, getState, pause, extra: { reminderScheduler } }) => {
+      // A cancelled rebuild stops at its `pause`, and the scheduler keeps the call order, so the last one wins.
+      cancelActiveListeners();
+      try {
+        const isGranted = await pause(reminderScheduler.hasPermission());
+        const reminders = isGranted ? planReminders(getState(), new Date()) : [];
+        if (reminders.length > 0) {
+          const { i18n } = selectLocalization(getState());
+          await pause(reminderScheduler.setUpChannel(i18n.t('reminders:channel')));
+        }
+        await reminderScheduler.replaceReminders(reminders);
+      } catch {
+        // Either a newer rebuild took over, or the scheduler failed and the next foreground retries.
+      }
+    },
+  });
+}

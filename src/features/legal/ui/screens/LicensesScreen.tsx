@@ -1,3 +1,27 @@
+import books from '@lobehub/fluent-emoji-3d/assets/1f4da.webp';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow } from '../../../../shared/ui';
+import credits from '../../data/credits.json';
+import { LegalPage } from '../components/LegalPage';
+import { LegalSection } from '../components/LegalSection';
+import { LicenseRow } from '../components/LicenseRow';
+
 export function LicensesScreen() {
-  return null;
+  const { t } = useTranslation('legal');
+  return (
+    <LegalPage title={t('licenses.title')} image={books} summary={t('licenses.summary')}>
+      <ListGroup title={t('licenses.foodData')}>
+        {credits.foodData.map(({ name, credit }) => (
+          <ListRow key={name} title={name} subtitle={credit} />
+        ))}
+      </ListGroup>
+      <LegalSection textKey="licenses.model" icon={Sparkles} tint="tintViolet" />
+      <ListGroup title={t('licenses.artwork')}>
+        {credits.artwork.map((license) => (
+          <LicenseRow key={license.name} {...license} />
+        ))}
+      </ListGroup>
+    </LegalPage>
+  );
 }

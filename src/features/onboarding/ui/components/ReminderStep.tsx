@@ -1,0 +1,39 @@
+import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
+import spoon from '@lobehub/fluent-emoji-3d/assets/1f944.webp';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { IllustrationTile, Text } from '../../../../shared/ui';
+import { ReminderRows } from '../../../reminders/ui/components/ReminderRows';
+import { StepLayout } from './StepLayout';
+
+/** Shows what the lock screen will say. */
+function ReminderPreview() {
+  const { t } = useTranslation('reminders');
+  return (
+    <View accessible className="flex-row items-center gap-3 rounded-card bg-surfaceInset p-4">
+      <IllustrationTile source={spoon} size={40} tint="primary" />
+      <View className="flex-1">
+        <Text variant="caption" weight="semibold">
+          {t('daily.title')}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('daily.body')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ReminderStep() {
+  const { t } = useTranslation('onboarding');
+  const isCompact = useIsCompact();
+  return (
+    <StepLayout image={bell} title={t('reminder.title')} body={t('reminder.body')}>
+      {!isCompact && <ReminderPreview />}
+      <View className="rounded-card border border-border px-4 py-1">
+        <ReminderRows />
+      </View>
+    </StepLayout>
+  );
+}
