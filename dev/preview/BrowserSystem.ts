@@ -6,7 +6,11 @@ const RELOAD_DELAY_MS = 200;
 
 /** The browser's locale, and a layout direction that changes on reload as React Native's does. */
 export class BrowserSystem extends FakeSystem {
-  override locale = deviceSystem.getLocale();
+  override locale = {
+    ...deviceSystem.getLocale(),
+    uses24HourClock: !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+    usesOunces: navigator.language.endsWith('-US'),
+  };
   override isLaidOutRtl = localStorage.getItem(DIRECTION_KEY) === 'rtl';
 
   override createId(): string {

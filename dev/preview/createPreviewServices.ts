@@ -41,6 +41,11 @@ export async function createPreviewServices(): Promise<Services> {
   for (const faultName of url.searchParams.getAll('fault')) FAULTS[faultName as FaultName](services);
 
   document.documentElement.dir = services.system.isRtl() ? 'rtl' : 'ltr';
+  // A phone draws no focus ring inside a field and no scroll bar beside the content.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>input, textarea { outline: 0 } * { scrollbar-width: none }</style>',
+  );
   Dimensions.get('window').fontScale = Number(url.searchParams.get('fontScale') ?? 1);
   globalThis.fakeServices = services;
   const isCameraAvailable = url.searchParams.get('camera') !== 'unavailable';

@@ -13,3 +13,9 @@ export async function completeLogFood(name = 'Cola'): Promise<void> {
   await pickFood(name);
   await pressControl('Save');
 }
+
+/** From Today: takes a photo, which opens the form. */
+export async function openLogForm(): Promise<void> {
+  await pressControl('Log food');
+  await pressControl('Take photo');
+}

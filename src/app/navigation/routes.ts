@@ -7,13 +7,15 @@ import type { LocalDate } from '../../shared/date/localDate';
 
 export type TabRoutes = Record<'Today' | 'Skills' | 'Calendar' | 'Badges', undefined>;
 
+export type SourcePurpose = 'edit' | 'repeat' | 'samePhoto';
+
 export interface LogFoodParams {
   /** Logs for this day instead of now. */
   localDate?: LocalDate;
   /** Saving resolves this craving and returns to Today. */
   cravingLink?: CravingLink;
   /** Starts from a stored entry: to edit it, to log it again, or to log another food in its photo. */
-  source?: { entryId: string; purpose: 'edit' | 'repeat' | 'samePhoto' };
+  source?: { entryId: string; purpose: SourcePurpose };
   /** The result of the food picker. */
   pickedFoodId?: string;
 }

@@ -8,7 +8,6 @@ const VARIANTS = {
   plain: { className: '', color: 'text' },
   onHeader: { className: 'bg-white/25', color: 'onHeader' },
   onDark: { className: 'bg-white/15', color: 'onDark' },
-  onPhoto: { className: 'bg-black/50', color: 'onDark' },
 } as const;
 
 interface IconButtonProps {

@@ -16,7 +16,7 @@ export interface TopBarProps {
   onExit?: () => void;
   /** One icon button at the end. */
   action?: ReactNode;
-  variant?: 'surface' | 'onDark' | 'onPhoto';
+  variant?: 'surface' | 'onDark';
 }
 
 export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'surface' }: TopBarProps) {

@@ -43,7 +43,7 @@ export const diarySlice = createSlice({
   },
   selectors: {
     selectLoadedMonths: (state) => state.months,
-    selectMonthsStatus(state, monthKeys: readonly MonthKey[]) {
+    selectMonthsStatus(state, monthKeys: readonly MonthKey[]): 'ready' | 'loading' | 'unreadable' {
       const missingKeys = monthKeys.filter((monthKey) => !state.months[monthKey]);
       if (missingKeys.length === 0) return 'ready';
       return missingKeys.some((monthKey) => state.unreadableMonths[monthKey]) ? 'unreadable' : 'loading';

@@ -1,4 +1,5 @@
 import { toLocalDate, toLocalTime, type LocalDate, type LocalTime } from '../../../shared/date/localDate';
+import type { Food } from '../../catalog/domain/food';
 import type { PortionPreset } from '../../catalog/domain/foodCategory';
 import { isPortionInRange, parsePortion, type PortionUnit } from '../../catalog/domain/portionGrams';
 import type { AmountEatenPct, EntryFields, EntryFood, EntryPortion, FoodEntry } from './foodEntry';
@@ -26,6 +27,8 @@ export interface EntryDraft {
   /** Null means the moment of saving. */
   dateTime: LocalDateTime | null;
   note: string;
+  /** For an edit only. A new entry follows the location setting. */
+  hasLocation: boolean;
 }
 
 export const EMPTY_DRAFT: EntryDraft = {
@@ -35,6 +38,7 @@ export const EMPTY_DRAFT: EntryDraft = {
   amountEatenPct: 100,
   dateTime: null,
   note: '',
+  hasLocation: false,
 };
 
 export function toLocalDateTime(date: Date): LocalDateTime {
@@ -46,7 +50,7 @@ function multiplyGrams(preset: PortionPreset, count: number): number {
 }
 
 /** A stored portion as form input. It becomes typed grams if the food no longer has that preset at that weight. */
-export function toDraftPortion(portion: EntryPortion, presets: readonly PortionPreset[]): DraftPortion {
+function toDraftPortion(portion: EntryPortion, presets: readonly PortionPreset[]): DraftPortion {
   const preset = presets.find(({ labelKey }) => labelKey === portion.portionLabelKey);
   return preset && multiplyGrams(preset, portion.portionCount) === portion.portionGrams
     ? { kind: 'preset', labelKey: preset.labelKey, count: portion.portionCount }
@@ -61,6 +65,20 @@ export function copyEntryChoices(entry: FoodEntry, presets: readonly PortionPres
     portion: toDraftPortion(entry, presets),
     amountEatenPct,
   };
+}
+
+export function toEntryFood(food: Food): EntryFood {
+  const customFoodName = food.groupId === 'custom' ? food.name : null;
+  return { categoryId: food.id, customFoodName, sugarPer100g: food.sugarPer100g };
+}
+
+/** The portion that picking a food preselects: the one last used for it, or else its most typical one. */
+export function getDefaultPortion(
+  presets: readonly PortionPreset[],
+  usualPortion: EntryPortion | null,
+): DraftPortion | null {
+  if (usualPortion) return toDraftPortion(usualPortion, presets);
+  return presets[0] ? { kind: 'preset', labelKey: presets[0].labelKey, count: 1 } : null;
 }
 
 /** The portion to store, or null if there is none or it is out of range. */

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
 import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { Tag, Text, Touchable } from '../../../../shared/ui';
 import { useSugarText } from '../../../preferences/ui/useSugarText';
-import { selectLoadedCraving } from '../../application/diarySlice';
 import type { FoodEntry } from '../../domain/foodEntry';
 import { useEntryFood } from '../useEntryFood';
 import { usePortionText } from '../usePortionText';
@@ -20,21 +18,18 @@ export function EntryRow({ entry }: { entry: FoodEntry }) {
   const { name } = useEntryFood()(entry);
   const sugarText = useSugarText()(entry.sugarGrams);
   const portion = usePortionText().formatShortPortion(entry);
-  const outcome = useAppSelector(
-    (state) => entry.cravingId && selectLoadedCraving(state, entry.cravingId)?.outcome,
-  );
 
   const time = formatTime(entry.localTime);
   const amount =
     entry.amountEatenPct === 100
       ? portion
       : t('day.partOfPortion', { percent: formatPercent(entry.amountEatenPct), portion });
-  const outcomeText = outcome ? t(`outcomes.${outcome}`) : null;
+  const cravingText = entry.cravingId === null ? null : t('detail.afterCraving');
   const sugarFigure = sugarText && <Text weight="semibold">{sugarText}</Text>;
 
   return (
     <Touchable
-      label={[name, time, amount, outcomeText, sugarText && t('day.sugarAmount', { sugar: sugarText })]
+      label={[name, time, amount, cravingText, sugarText && t('day.sugarAmount', { sugar: sugarText })]
         .filter(Boolean)
         .join(', ')}
       className="flex-row items-center gap-3 py-1.5"
@@ -46,7 +41,7 @@ export function EntryRow({ entry }: { entry: FoodEntry }) {
         <Text variant="caption" color="textMuted">
           {time} · {amount}
         </Text>
-        {outcomeText && <Tag label={outcomeText} />}
+        {cravingText && <Tag label={cravingText} />}
         {isCompact && sugarFigure}
       </View>
       {!isCompact && sugarFigure}

@@ -14,12 +14,11 @@ export function EntryThumbnail({ entry, className }: EntryThumbnailProps) {
   const { photoStorage } = useServices();
   const getEntryFood = useEntryFood();
   return (
-    <View className={`overflow-hidden ${className}`}>
+    <View className={`overflow-hidden bg-accentSurface ${className}`}>
       <Photo
         uri={photoStorage.getUri(entry.thumbnailPath)}
-        isCutout={entry.cutoutPath !== null}
+        isUncropped={entry.cutoutPath !== null}
         fallbackImage={getEntryFood(entry).image}
-        fallbackSize={32}
       />
     </View>
   );

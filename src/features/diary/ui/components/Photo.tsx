@@ -6,22 +6,33 @@ import { Illustration } from '../../../../shared/ui';
 interface PhotoProps {
   uri: string;
   /** Stands in when the file is missing. */
-  fallbackImage: number;
-  fallbackSize: number;
+  fallbackImage?: number;
+  fallbackSize?: number;
   /** Omit it where the surrounding control already names the photo. */
   label?: string;
-  isCutout?: boolean;
+  /** Shows the whole photo instead of cropping it to the frame. */
+  isUncropped?: boolean;
+  blurRadius?: number;
 }
 
 /** One of the user's photos, filling its parent. */
-export function Photo({ uri, fallbackImage, fallbackSize, label, isCutout = false }: PhotoProps) {
+export function Photo({
+  uri,
+  fallbackImage,
+  fallbackSize = 32,
+  label,
+  isUncropped = false,
+  blurRadius,
+}: PhotoProps) {
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
-    <View className="absolute inset-0 items-center justify-center bg-accentSurface">
+    <View className="absolute inset-0 items-center justify-center">
       {failedUri === uri ? (
-        <View testID="photo-fallback">
-          <Illustration source={fallbackImage} size={fallbackSize} />
-        </View>
+        fallbackImage !== undefined && (
+          <View testID="photo-fallback">
+            <Illustration source={fallbackImage} size={fallbackSize} />
+          </View>
+        )
       ) : (
         <Image
           testID="photo"
@@ -29,7 +40,8 @@ export function Photo({ uri, fallbackImage, fallbackSize, label, isCutout = fals
           recyclingKey={uri}
           alt={label ?? ''}
           accessible={label !== undefined}
-          contentFit={isCutout ? 'contain' : 'cover'}
+          contentFit={isUncropped ? 'contain' : 'cover'}
+          blurRadius={blurRadius}
           // A disk cache would keep copies of deleted photos.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}

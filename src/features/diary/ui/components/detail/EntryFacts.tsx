@@ -1,0 +1,47 @@
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wind from 'lucide-react-native/icons/wind';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
+import { useLocalization } from '../../../../../shared/i18n/LocalizationProvider';
+import { ListGroup, ListRow, Text } from '../../../../../shared/ui';
+import { selectLoadedCraving } from '../../../application/diarySlice';
+import type { FoodEntry } from '../../../domain/foodEntry';
+import { usePortionText } from '../../usePortionText';
+
+export function EntryFacts({ entry }: { entry: FoodEntry }) {
+  const { t } = useTranslation('diary');
+  const { formatTime, formatPercent, formatNumber } = useLocalization();
+  const { formatFullPortion } = usePortionText();
+  const outcome = useAppSelector((state) => selectLoadedCraving(state, entry.cravingId)?.outcome);
+  const { latApprox, lonApprox, note } = entry;
+  return (
+    <ListGroup>
+      <ListRow icon={Clock} title={t('form.time')} value={formatTime(entry.localTime)} />
+      <ListRow icon={Utensils} title={t('form.portion')} value={formatFullPortion(entry)} />
+      <ListRow icon={ChartPie} title={t('detail.amountEaten')} value={formatPercent(entry.amountEatenPct)} />
+      {outcome && <ListRow icon={Wind} title={t('detail.afterCraving')} value={t(`outcomes.${outcome}`)} />}
+      {latApprox !== null && lonApprox !== null && (
+        <ListRow
+          icon={MapPin}
+          title={t('detail.location')}
+          value={`${formatNumber(latApprox)}° / ${formatNumber(lonApprox)}°`}
+        />
+      )}
+      {note !== null && (
+        <View className="gap-0.5 py-3">
+          <Text variant="caption" color="textMuted">
+            {t('form.note')}
+          </Text>
+          {/* A note keeps the direction of its own script. */}
+          <Text selectable style={{ writingDirection: 'auto' }}>
+            {note}
+          </Text>
+        </View>
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
+import { useServices } from '../../../../../shared/hooks/useServices';
+import { Card, Text } from '../../../../../shared/ui';
+import { selectAreNumbersHidden } from '../../../../preferences/application/preferencesSlice';
+import type { FoodEntry } from '../../../domain/foodEntry';
+import { useEntryFood } from '../../useEntryFood';
+import { Photo } from '../Photo';
+import { SugarFigure } from '../SugarFigure';
+
+/** The large photo, with the food's name and estimate below it. */
+export function EntryHero({ entry }: { entry: FoodEntry }) {
+  const { t } = useTranslation(['diary', 'common']);
+  const { photoStorage } = useServices();
+  const areNumbersHidden = useAppSelector(selectAreNumbersHidden);
+  const { name, image } = useEntryFood()(entry);
+  const path = entry.cutoutPath ?? entry.photoPath;
+  return (
+    <Card>
+      <View className="aspect-square overflow-hidden rounded-t-card bg-accentSurface">
+        {/* A blurred copy fills the frame around a photo of any aspect ratio. */}
+        {entry.cutoutPath === null && (
+          <Photo uri={photoStorage.getUri(entry.thumbnailPath)} blurRadius={24} />
+        )}
+        <Photo
+          uri={photoStorage.getUri(path)}
+          isUncropped
+          label={t('detail.photo', { food: name })}
+          fallbackImage={image}
+          fallbackSize={140}
+        />
+        {!photoStorage.hasPhoto(path) && (
+          <Text variant="caption" color="textMuted" className="mt-auto p-4 text-center">
+            {t('detail.photoMissing')}
+          </Text>
+        )}
+      </View>
+      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 p-4">
+        <View className="min-w-[55%] flex-1">
+          <Text variant="heading">{name}</Text>
+          {!areNumbersHidden && (
+            <Text variant="caption" color="textMuted">
+              {t('common:estimateLabel')}
+            </Text>
+          )}
+        </View>
+        {!areNumbersHidden && <SugarFigure sugarGrams={entry.sugarGrams} variant="display" />}
+      </View>
+    </Card>
+  );
+}
