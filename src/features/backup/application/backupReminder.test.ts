@@ -1,0 +1,27 @@
+import { buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
+import { launchStore } from '../../../../tests/support/launchStore';
+import { hasEnoughEntriesForReminder } from './backupReminder';
+
+function buildEntries(entryCount: number, localDate: string) {
+  return Array.from({ length: entryCount }, () => buildFoodEntry({ localDate }));
+}
+
+test.each([
+  [19, false],
+  [20, true],
+])('%i entries across two months give %s', async (entryCount, expected) => {
+  const entries = [...buildEntries(10, '2026-12-05'), ...buildEntries(entryCount - 10, '2027-01-05')];
+  const { store } = await launchStore({ scenario: { entries } });
+
+  expect(await store.dispatch(hasEnoughEntriesForReminder())).toBe(expected);
+});
+
+test('reads no month beyond the twentieth entry', async () => {
+  const entries = [...buildEntries(1, '2026-09-05'), ...buildEntries(20, '2026-10-05')];
+  const { store, context } = await launchStore({ scenario: { entries } });
+  const readMonth = jest.spyOn(context.diaryRepository, 'readMonth');
+
+  await store.dispatch(hasEnoughEntriesForReminder());
+
+  expect(readMonth.mock.calls).toEqual([['2026-10']]);
+});
