@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../i18n/languages';
 import { useLocalization } from '../i18n/LocalizationProvider';
+import { getFontStyle } from '../theme/fonts';
 import { Option } from './Option';
 import { RadioMark } from './RadioMark';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ export function LanguageOptions({ layout, onSelect }: LanguageOptionsProps) {
           onSelect={() => onSelect(language)}
           className={`flex-row items-center gap-3 rounded-chip py-2 ${optionClass}`}
         >
-          <Text weight="medium" className="shrink">
+          <Text className="shrink" style={getFontStyle(language, 'medium')}>
             {LANGUAGE_NAMES[language]}
           </Text>
           {layout === 'list' && <RadioMark isSelected={language === activeLanguage} />}

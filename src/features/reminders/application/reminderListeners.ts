@@ -7,15 +7,16 @@ export function addReminderListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       activateApp.match(action) || haveReminderInputsChanged(state, previousState),
-    effect: async (_action, { cancelActiveListeners, getState, pause, extra: { reminderScheduler } }) => {
+    effect: async (_action, listener) => {
+      const { reminderScheduler } = listener.extra;
       // A cancelled rebuild stops at its `pause`, and the scheduler keeps the call order, so the last one wins.
-      cancelActiveListeners();
+      listener.cancelActiveListeners();
       try {
-        const isGranted = await pause(reminderScheduler.hasPermission());
-        const reminders = isGranted ? planReminders(getState(), new Date()) : [];
+        const isGranted = await listener.pause(reminderScheduler.hasPermission());
+        const reminders = isGranted ? planReminders(listener.getState(), new Date()) : [];
         if (reminders.length > 0) {
-          const { i18n } = selectLocalization(getState());
-          await pause(reminderScheduler.setUpChannel(i18n.t('reminders:channel')));
+          const { i18n } = selectLocalization(listener.getState());
+          await listener.pause(reminderScheduler.setUpChannel(i18n.t('reminders:channel')));
         }
         await reminderScheduler.replaceReminders(reminders);
       } catch {
