@@ -1,0 +1,22 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import { useTranslation } from 'react-i18next';
+import { selectCurrentLocalDate } from '../../../shared/date/clockSlice';
+import { toDate } from '../../../shared/date/localDate';
+import { useAppSelector } from '../../../shared/hooks/storeHooks';
+import { useLocalization } from '../../../shared/i18n/LocalizationProvider';
+import type { Period, PeriodKind } from '../domain/period';
+
+/** Returns the formatter of "January 2027" and "Jan 10 – Jan 16". A week that ends in another year names it. */
+export function usePeriodTitle(kind: PeriodKind): (period: Period) => string {
+  const { t } = useTranslation('calendar');
+  const { formatDate } = useLocalization();
+  const currentDate = useAppSelector(selectCurrentLocalDate);
+  return ({ firstDate, lastDate }) => {
+    if (kind === 'month') return formatDate(firstDate, 'monthYear');
+    const isCurrentYear = isSameYear(toDate(lastDate), toDate(currentDate));
+    return t('dateRange', {
+      start: formatDate(firstDate, 'shortMonthDay'),
+      end: formatDate(lastDate, isCurrentYear ? 'shortMonthDay' : 'shortMonthDayYear'),
+    });
+  };
+}
