@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { SHADOWS, type ColorName } from '../theme/tokens';
 import { Chevron } from './Chevron';
 import { IllustrationTile } from './IllustrationTile';
@@ -29,6 +30,7 @@ interface ActionCardProps {
 
 /** A pressable card with a picture, two lines and a chevron. */
 export function ActionCard({ title, subtitle, variant = 'raised', ...props }: ActionCardProps) {
+  const isCompact = useIsCompact();
   return (
     <Touchable
       label={props.label ?? [title, subtitle].filter(Boolean).join(', ')}
@@ -37,7 +39,7 @@ export function ActionCard({ title, subtitle, variant = 'raised', ...props }: Ac
       className={`flex-row items-center gap-3 rounded-card p-3 pe-4 ${VARIANT_CLASSES[variant]}`}
       style={variant === 'raised' ? SHADOWS.card : undefined}
     >
-      <IllustrationTile source={props.image} size={props.imageSize} tint={props.tint} />
+      {!isCompact && <IllustrationTile source={props.image} size={props.imageSize} tint={props.tint} />}
       <View className="flex-1">
         <Text weight="medium">{title}</Text>
         {subtitle && (
