@@ -10,7 +10,7 @@ import { LicenseRow } from '../components/LicenseRow';
 export function LicensesScreen() {
   const { t } = useTranslation('legal');
   return (
-    <LegalPage title={t('licenses.title')} image={books} summary={t('licenses.summary')}>
+    <LegalPage title={t('licenses.shortTitle')} image={books} summary={t('licenses.summary')}>
       <ListGroup title={t('licenses.foodData')}>
         {credits.foodData.map(({ name, credit }) => (
           <ListRow key={name} title={name} subtitle={credit} />

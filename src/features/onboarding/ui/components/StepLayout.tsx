@@ -17,8 +17,8 @@ export function StepLayout({ image, title, body, children }: StepLayoutProps) {
   return (
     <View className="gap-5 px-5 pb-3 pt-6">
       <View className="items-center gap-1">
-        <IllustrationTile source={image} size={isCompact ? 64 : 96} tint="accentSurface" isRound />
-        <Text role="heading" variant="title" className="mt-3 text-center">
+        {!isCompact && <IllustrationTile source={image} size={96} tint="accentSurface" isRound />}
+        <Text role="heading" variant="title" className={isCompact ? 'text-center' : 'mt-3 text-center'}>
           {title}
         </Text>
         {body && (

@@ -30,6 +30,14 @@ test('continues at the language step after the reload for a right-to-left langua
   expect(screen.getByRole('radio', { name: 'العربية' })).toBeChecked();
 });
 
+test('opens Restore from the first step', async () => {
+  await renderApp({ scenario: null });
+
+  await pressControl('Restore a backup');
+
+  expect(screen.getByRole('heading', { name: 'Restore a backup' })).toBeOnTheScreen();
+});
+
 test('completes without a permission prompt and does not return', async () => {
   const services = await openReminderStep();
 

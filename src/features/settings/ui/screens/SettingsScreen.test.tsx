@@ -10,6 +10,8 @@ import {
   resumeApp,
   typeText,
 } from '../../../../../tests/support/renderApp';
+import { encodeValue } from '../../../../shared/storage/storedFormat';
+import { backupFormat } from '../../../backup/application/backupSlice';
 
 async function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   const services = await renderApp(options);
@@ -75,6 +77,17 @@ test('completes the data summary on Retry after an unreadable month', async () =
   await pressControl('Retry');
 
   expect(screen.getByLabelText('Entries, 2')).toBeOnTheScreen();
+});
+
+test('shows the local date of the last backup', async () => {
+  setTimeZone('America/Los_Angeles');
+  const services = createFakeServices();
+  const backupState = { lastBackupAt: '2027-01-05T02:00:00.000Z', isReminderDismissed: false };
+  services.disk.values.set('slice:backup', encodeValue(backupFormat, backupState));
+
+  await openSettings({ services });
+
+  expect(screen.getByText('Last backup: Jan 4, 2027')).toBeOnTheScreen();
 });
 
 test('shows the full text of a licence', async () => {
