@@ -29,11 +29,11 @@ export function addBadgeListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: activateApp,
-    effect: (_action, { dispatch, unsubscribe }) => {
+    effect: (_action, listenerApi) => {
       // Only a launch can follow a killed process, so later foregrounds have nothing to catch up on.
-      unsubscribe();
-      dispatch(awardStateBadges());
-      return dispatch(awardMissedDiaryBadges());
+      listenerApi.unsubscribe();
+      listenerApi.dispatch(awardStateBadges());
+      return listenerApi.dispatch(awardMissedDiaryBadges());
     },
   });
 }

@@ -6,7 +6,7 @@ import { mergeEarliest } from '../../../shared/records/mergeEarliest';
 
 /** Each earned badge's `earnedAt`, keyed by its `badgeId`. */
 export const earnedBadgesSchema = v.record(v.string(), timestampSchema);
-export type EarnedBadges = v.InferOutput<typeof earnedBadgesSchema>;
+type EarnedBadges = v.InferOutput<typeof earnedBadgesSchema>;
 
 export const badgesFormat = {
   schema: v.object({ earnedBadges: earnedBadgesSchema, uncelebratedIds: v.array(v.string()) }),

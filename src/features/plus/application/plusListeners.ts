@@ -7,15 +7,15 @@ export function addPlusListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: activateApp,
-    effect: async (_action, { dispatch, extra: { billing }, pause }) => {
-      const refresh = () => void dispatch(refreshEntitlement());
+    effect: async (_action, listenerApi) => {
+      const refresh = () => void listenerApi.dispatch(refreshEntitlement());
       refresh();
       if (isSubscribed) return;
 
       isSubscribed = true;
-      const unsubscribe = billing.onEntitlementChanged(refresh);
+      const unsubscribe = listenerApi.extra.billing.onEntitlementChanged(refresh);
       // The pause ends only when the listeners are cleared, so a discarded store leaves no subscription behind.
-      await pause(new Promise(() => undefined)).finally(unsubscribe);
+      await listenerApi.pause(new Promise(() => undefined)).finally(unsubscribe);
     },
   });
 }

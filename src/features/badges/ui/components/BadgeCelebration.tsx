@@ -1,10 +1,10 @@
+import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../../shared/hooks/storeHooks';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
-import { Button, playHaptic, Sheet } from '../../../../shared/ui';
+import { Button, Illustration, playHaptic, Sheet } from '../../../../shared/ui';
 import { markCelebrated, selectUncelebratedIds } from '../../application/badgesSlice';
 import { BADGES, type Badge } from '../../domain/badges';
 import { BadgeCaption } from './BadgeCaption';
@@ -27,16 +27,16 @@ function SingleBadge({ badge }: { badge: Badge }) {
 }
 
 function SeveralBadges({ badges }: { badges: readonly Badge[] }) {
-  const isCompact = useIsCompact();
   return (
-    <View className="flex-row flex-wrap justify-center gap-y-4 pb-2 pt-6">
-      <View className="absolute inset-x-0 top-0 h-36">
-        <Confetti heightScale={0.7} />
+    <View className="gap-2 pb-2">
+      <View className="items-center py-12">
+        <Confetti />
+        <Illustration source={partyPopper} size={96} />
       </View>
       {badges.map((badge) => (
-        <View key={badge.id} className={`items-center gap-2 px-1 ${isCompact ? 'w-full' : 'w-1/2'}`}>
-          <Medallion badge={badge} size={96} />
-          <BadgeCaption badge={badge} variant="heading" />
+        <View key={badge.id} className="flex-row items-center gap-3 rounded-card bg-surfaceInset p-2.5">
+          <Medallion badge={badge} size={64} />
+          <BadgeCaption badge={badge} isInRow />
         </View>
       ))}
     </View>

@@ -12,25 +12,39 @@ import { Medallion } from './Medallion';
 
 const LAYOUTS = {
   column: {
-    cellClass: 'w-1/3 items-center gap-1.5 px-0.5',
+    // Just under a third, so that rounding cannot wrap the third cell.
+    cellClass: 'w-[33.3%] items-center gap-1.5 px-1',
     boxClass: 'self-stretch',
     textClass: 'text-center',
+    detailVariant: 'micro',
   },
-  row: { cellClass: 'w-full flex-row items-center gap-3 px-2', boxClass: 'flex-1', textClass: '' },
-};
+  row: {
+    cellClass: 'w-full flex-row items-center gap-3 px-4',
+    boxClass: 'flex-1',
+    textClass: '',
+    detailVariant: 'caption',
+  },
+} as const;
+
+interface BadgeCellProps {
+  status: BadgeStatus;
+  /** A badge that has a line of the grid to itself puts its text beside the medallion. */
+  isAlone: boolean;
+  onPress: () => void;
+}
 
 function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.startsWith(second.slice(0, 'YYYY'.length));
 }
 
-export function BadgeCell({ status, onPress }: { status: BadgeStatus; onPress: () => void }) {
+export function BadgeCell({ status, isAlone, onPress }: BadgeCellProps) {
   const { badge, earnedDate, progress } = status;
   const { t } = useTranslation('badges');
   const { formatDate } = useLocalization();
   const currentDate = useAppSelector(selectCurrentLocalDate);
   const { name, criterionText } = useBadgeText(badge);
   const isCompact = useIsCompact();
-  const { cellClass, boxClass, textClass } = LAYOUTS[isCompact ? 'row' : 'column'];
+  const { cellClass, boxClass, textClass, detailVariant } = LAYOUTS[isCompact || isAlone ? 'row' : 'column'];
 
   const dateText =
     earnedDate &&
@@ -52,11 +66,11 @@ export function BadgeCell({ status, onPress }: { status: BadgeStatus; onPress: (
         <Text variant="caption" weight="semibold" className={textClass}>
           {name}
         </Text>
-        <Text variant="caption" color="textMuted" className={textClass}>
+        <Text variant={detailVariant} weight="regular" color="textMuted" className={textClass}>
           {criterionText}
         </Text>
         <Text
-          variant="caption"
+          variant={detailVariant}
           weight="medium"
           color={dateText ? 'accent' : 'textMuted'}
           className={textClass}

@@ -5,6 +5,8 @@ import type { BadgeGroup } from '../../domain/badges';
 import type { BadgeStatus } from '../useBadgeStatuses';
 import { BadgeCell } from './BadgeCell';
 
+const COLUMN_COUNT = 3;
+
 interface BadgeGroupCardProps {
   group: BadgeGroup;
   statuses: readonly BadgeStatus[];
@@ -24,9 +26,14 @@ export function BadgeGroupCard({ group, statuses, onSelect }: BadgeGroupCardProp
           {t('progress', { value: earnedCount, total: statuses.length })}
         </Text>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-y-4">
-        {statuses.map((status) => (
-          <BadgeCell key={status.badge.id} status={status} onPress={() => onSelect(status.badge.id)} />
+      <View className="flex-row flex-wrap gap-y-4">
+        {statuses.map((status, index) => (
+          <BadgeCell
+            key={status.badge.id}
+            status={status}
+            isAlone={index === statuses.length - 1 && index % COLUMN_COUNT === 0}
+            onPress={() => onSelect(status.badge.id)}
+          />
         ))}
       </View>
     </Card>

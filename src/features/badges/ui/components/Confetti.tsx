@@ -23,7 +23,7 @@ const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
 });
 
 /** Bursts from the centre of its parent and stays. Under Reduce Motion it appears in its final position. */
-export function Confetti({ heightScale = 1 }: { heightScale?: number }) {
+export function Confetti() {
   const progress = useSharedValue(0);
   const burstStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get()),
@@ -53,7 +53,7 @@ export function Confetti({ heightScale = 1 }: { heightScale?: number }) {
               height={12}
               rx={3}
               fill={fill}
-              transform={`translate(${x} ${y * heightScale}) rotate(${rotation})`}
+              transform={`translate(${x} ${y}) rotate(${rotation})`}
             />
           ))}
         </Svg>

@@ -50,7 +50,7 @@ export const Medallion = memo(function Medallion({ badge, size, isLocked = false
           fillOpacity={isLocked ? 1 : 0.6}
         />
       </Svg>
-      <View className="absolute inset-0 items-center justify-center" style={{ opacity: isLocked ? 0.28 : 1 }}>
+      <View className="absolute inset-0 items-center justify-center" style={{ opacity: isLocked ? 0.36 : 1 }}>
         {image !== undefined && <Illustration source={image} size={Math.round(size * 0.52)} />}
       </View>
     </View>

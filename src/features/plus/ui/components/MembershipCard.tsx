@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { toLocalDate } from '../../../../shared/date/localDate';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
-import { Card, Notice, Tag, Text } from '../../../../shared/ui';
+import { Button, Card, Notice, Tag, Text } from '../../../../shared/ui';
 import { selectEntitlement, selectHasRenewingSubscription } from '../../application/plusSlice';
+import type { BillingActions } from '../useBillingActions';
 import { usePlusStatusText } from '../usePlusStatusText';
 
-export function MembershipCard() {
+export function MembershipCard({ actions }: { actions: BillingActions }) {
   const { t } = useTranslation('plus');
   const { formatDate } = useLocalization();
   const statusText = usePlusStatusText();
@@ -31,6 +32,16 @@ export function MembershipCard() {
         {isLifetime ? t('member.lifetime') : t(isRenewing ? 'member.renewing' : 'member.ending')}
       </Text>
       {isLifetime && isRenewing && <Notice text={t('member.cancelSubscription')} />}
+      {(!isLifetime || isRenewing) && (
+        <Button
+          variant="soft"
+          size="small"
+          className="mt-1"
+          label={t('manage')}
+          isBusy={actions.runningAction === 'manage'}
+          onPress={actions.manage}
+        />
+      )}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { MembershipCard } from './MembershipCard';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PlusOffer } from './PlusOffer';
 
-function PurchaseSuccess() {
+function PurchaseSuccess({ actions }: { actions: BillingActions }) {
   const { t } = useTranslation(['plus', 'common']);
   const navigation = useAppNavigation();
   useAnnouncement(t('success.title'));
@@ -25,7 +25,7 @@ function PurchaseSuccess() {
         title={t('success.title')}
         body={t('success.body')}
       />
-      <MembershipCard />
+      <MembershipCard actions={actions} />
       <Button label={t('common:actions.continue')} onPress={() => navigation.goBack()} />
     </>
   );
@@ -38,7 +38,7 @@ function Membership({ actions }: { actions: BillingActions }) {
   const canChangePlan = tier !== 'lifetime';
   return (
     <>
-      <MembershipCard />
+      <MembershipCard actions={actions} />
       {canChangePlan && isChangingPlan ? (
         <PlusOffer ownedTier={tier} actions={actions} />
       ) : (
@@ -66,7 +66,11 @@ export function PlusContent({ actions }: { actions: BillingActions }) {
   const hasEverHadPlus = useAppSelector(selectHasEverHadPlus);
 
   if (hasPlus)
-    return actions.outcome === 'purchased' ? <PurchaseSuccess /> : <Membership actions={actions} />;
+    return actions.outcome === 'purchased' ? (
+      <PurchaseSuccess actions={actions} />
+    ) : (
+      <Membership actions={actions} />
+    );
   return (
     <>
       {hasEverHadPlus && <Notice text={t('expired')} />}

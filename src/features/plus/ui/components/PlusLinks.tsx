@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
 import { Spinner, Text, Touchable } from '../../../../shared/ui';
+import { selectHasPlus } from '../../application/plusSelectors';
 import type { BillingActions } from '../useBillingActions';
 
 function Link({ label, isBusy = false, onPress }: { label: string; isBusy?: boolean; onPress: () => void }) {
@@ -25,8 +27,10 @@ function Link({ label, isBusy = false, onPress }: { label: string; isBusy?: bool
   );
 }
 
+/** A member finds Manage subscription in the membership card instead. */
 export function PlusLinks({ actions }: { actions: BillingActions }) {
   const { t } = useTranslation('plus');
+  const hasPlus = useAppSelector(selectHasPlus);
   const navigation = useAppNavigation();
   return (
     <View>
@@ -35,7 +39,9 @@ export function PlusLinks({ actions }: { actions: BillingActions }) {
       </Text>
       <View className="flex-row flex-wrap justify-center gap-x-4">
         <Link label={t('restore')} isBusy={actions.runningAction === 'restore'} onPress={actions.restore} />
-        <Link label={t('manage')} isBusy={actions.runningAction === 'manage'} onPress={actions.manage} />
+        {!hasPlus && (
+          <Link label={t('manage')} isBusy={actions.runningAction === 'manage'} onPress={actions.manage} />
+        )}
         <Link label={t('terms')} onPress={() => navigation.navigate('Terms')} />
         <Link label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
       </View>

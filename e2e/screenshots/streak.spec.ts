@@ -1,0 +1,12 @@
+import { defineScreenshots } from './defineScreenshots';
+
+defineScreenshots('no streak', { scenario: 'onboarded' }, ({ capture }) => capture('streak-none'));
+
+defineScreenshots('check-in', { scenario: 'sample' }, async ({ t, press, capture }) => {
+  await capture('streak-open');
+  await press(t('actions.checkIn'));
+  await press(t('badges:celebration.dismiss'));
+  await capture('streak-checked-in');
+});
+
+defineScreenshots('ten-year streak', { scenario: 'ten-years' }, ({ capture }) => capture('streak-ten-years'));
