@@ -1,5 +1,6 @@
-import { buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
+import { buildCraving, buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
 import { launchStore } from '../../../../tests/support/launchStore';
+import { addLocalMonths } from '../../../shared/date/localDate';
 import { hasEnoughEntriesForReminder } from './backupReminder';
 
 function buildEntries(entryCount: number, localDate: string) {
@@ -24,4 +25,16 @@ test('reads no month beyond the twentieth entry', async () => {
   await store.dispatch(hasEnoughEntriesForReminder());
 
   expect(readMonth.mock.calls).toEqual([['2026-10']]);
+});
+
+test('reads at most twelve months of a diary without entries', async () => {
+  const cravings = Array.from({ length: 24 }, (_, monthIndex) =>
+    buildCraving({ localDate: `${addLocalMonths('2024-01', monthIndex)}-05` }),
+  );
+  const { store, context } = await launchStore({ scenario: { cravings } });
+  const readMonth = jest.spyOn(context.diaryRepository, 'readMonth');
+
+  await store.dispatch(hasEnoughEntriesForReminder());
+
+  expect(readMonth).toHaveBeenCalledTimes(12);
 });

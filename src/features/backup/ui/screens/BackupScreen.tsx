@@ -26,7 +26,7 @@ import { TaskCancelledError } from '../../application/taskControl';
 import { BackupContents } from '../components/BackupContents';
 import { BackupGaps } from '../components/BackupGaps';
 import { CsvSection } from '../components/CsvSection';
-import { TaskProgress } from '../components/TaskProgress';
+import { TaskProgressScreen } from '../components/TaskProgressScreen';
 import { useBackupText } from '../useBackupText';
 import { useTask } from '../useTask';
 
@@ -58,9 +58,12 @@ export function BackupScreen() {
 
   if (progress !== null) {
     return (
-      <Screen key="progress" title={t('title')}>
-        <TaskProgress title={t('exporting')} progress={progress} onCancel={cancelTask} />
-      </Screen>
+      <TaskProgressScreen
+        screenTitle={t('title')}
+        title={t('exporting')}
+        progress={progress}
+        onCancel={cancelTask}
+      />
     );
   }
 
@@ -72,7 +75,7 @@ export function BackupScreen() {
         footer={<Button label={t('common:actions.done')} onPress={() => setResult(null)} />}
       >
         <StatusView
-          image={partyImage}
+          image={result.manifest.skippedMonthKeys.length > 0 ? packageImage : partyImage}
           title={t('exported')}
           body={t('exportedBody', { name: result.directoryName })}
         />
@@ -85,9 +88,9 @@ export function BackupScreen() {
   const status = lastBackupAt ? t('lastBackup', { date: formatBackupDate(lastBackupAt) }) : t('noBackup');
   return (
     <Screen title={t('title')}>
+      {errorText && <Notice tone="error" text={errorText} />}
       <Card className="px-4">
         <StatusView image={packageImage} title={status} body={t('intro')}>
-          {errorText && <Notice tone="error" text={errorText} />}
           <Button label={t('backUp')} onPress={() => startExport()} />
           <Text variant="caption" color="textMuted" className="text-center">
             {t('privacy')}

@@ -12,7 +12,7 @@ import { selectSettings, updateSettings } from '../../../preferences/application
 import type { ValidatedBackup } from '../../application/readBackup';
 import { BackupContents } from '../components/BackupContents';
 import { BackupGaps } from '../components/BackupGaps';
-import { TaskProgress } from '../components/TaskProgress';
+import { TaskProgressScreen } from '../components/TaskProgressScreen';
 import { useBackupText } from '../useBackupText';
 import { useRestoreFlow } from '../useRestoreFlow';
 
@@ -63,13 +63,12 @@ export function RestoreScreen() {
 
   if (progress !== null) {
     return (
-      <Screen key="progress" title={title}>
-        <TaskProgress
-          title={t(isRestoring ? 'restore.restoring' : 'restore.checking')}
-          progress={progress}
-          onCancel={cancelTask}
-        />
-      </Screen>
+      <TaskProgressScreen
+        screenTitle={title}
+        title={t(isRestoring ? 'restore.restoring' : 'restore.checking')}
+        progress={progress}
+        onCancel={cancelTask}
+      />
     );
   }
 

@@ -3,15 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
-import { Button, ProgressBar, StatusView, Text } from '../../../../shared/ui';
+import { Button, ProgressBar, Screen, StatusView, Text } from '../../../../shared/ui';
 
-interface TaskProgressProps {
+interface TaskProgressScreenProps {
+  screenTitle: string;
   title: string;
   progress: number;
   onCancel: () => void;
 }
 
-export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
+export function TaskProgressScreen({ screenTitle, title, progress, onCancel }: TaskProgressScreenProps) {
   const { t } = useTranslation(['backup', 'common']);
   const { formatPercent } = useLocalization();
   // A task stops only after its current step, which can take seconds.
@@ -23,10 +24,10 @@ export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
     onCancel();
   }
 
-  return (
-    <StatusView image={packageImage} title={title} body={t('keepOpen')}>
+  const footer = (
+    <>
       <ProgressBar label={title} progress={progress} />
-      <Text aria-hidden weight="semibold" color="accent" className="mb-4 text-center">
+      <Text aria-hidden weight="semibold" color="accent" className="text-center">
         {formatPercent(progress * 100)}
       </Text>
       <Button
@@ -35,6 +36,12 @@ export function TaskProgress({ title, progress, onCancel }: TaskProgressProps) {
         isBusy={isCancelling}
         onPress={requestCancellation}
       />
-    </StatusView>
+    </>
+  );
+
+  return (
+    <Screen title={screenTitle} footer={footer}>
+      <StatusView image={packageImage} title={title} body={t('keepOpen')} />
+    </Screen>
   );
 }
