@@ -30,7 +30,7 @@ export interface SugarAverage {
 
 export type LoggedFood = Pick<EntryFood, 'categoryId' | 'customFoodName'>;
 
-export interface FoodPatterns {
+interface FoodPatterns {
   average: SugarAverage;
   foodsBySugar: Distribution<LoggedFood>;
   foodsByCount: Distribution<LoggedFood>;

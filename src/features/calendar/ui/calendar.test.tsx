@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/createFakeServices';
+import { completeLogFood } from '../../../../tests/support/logFood';
 import { buildCraving, buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
 import {
   advanceClock,
@@ -124,4 +125,15 @@ test('an unreadable month hides only its own days, until a retry succeeds', asyn
   faults.clearFaults();
   await pressControl('Retry');
   expect(getButton(/December 30, 1 entry/)).toBeVisible();
+});
+
+test("logging from a past day's detail changes only that day", async () => {
+  await openCalendar({ scenario: { entries: buildEntries(['2027-01-13']) } });
+  await pressControl(/January 11, No entries/);
+  await pressControl('Log food');
+  await completeLogFood();
+  await pressControl('Back');
+
+  expect(getButton(/January 11, 1 entry/)).toBeVisible();
+  expect(getButton(/January 13, Today, 1 entry/)).toBeVisible();
 });

@@ -69,7 +69,7 @@ export function WeekRow({ day, maxSugarGrams }: { day: DiaryDay; maxSugarGrams: 
     </View>
   );
   const total = sugarText && (
-    <View className="min-w-16 gap-0.5">
+    <View className={`gap-0.5 ${isNarrow ? 'min-w-12' : 'min-w-16'}`}>
       <Text weight="semibold">{sugarText}</Text>
       <Bar value={sumSugarGrams(day.entries)} maxValue={maxSugarGrams} tone="sugar" />
     </View>
