@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { Illustration, Option, Text } from '../../../../shared/ui';
+import { REASON_IDS, type ReasonId } from '../../../diary/domain/craving';
+import { REASON_IMAGES } from '../../../diary/ui/cravingImages';
+
+interface ReasonOptionsProps {
+  selectedId: ReasonId | null;
+  onSelect: (reasonId: ReasonId) => void;
+}
+
+export function ReasonOptions({ selectedId, onSelect }: ReasonOptionsProps) {
+  const { t } = useTranslation(['cravings', 'diary']);
+  const isCompact = useIsCompact();
+  return (
+    <View role="radiogroup" aria-label={t('reason.title')} className="flex-row flex-wrap gap-2.5">
+      {REASON_IDS.map((reasonId) => (
+        <Option
+          key={reasonId}
+          label={t(`diary:reasons.${reasonId}`)}
+          isSelected={reasonId === selectedId}
+          onSelect={() => onSelect(reasonId)}
+          className={`grow flex-row items-center gap-2.5 rounded-button px-3 py-3 ${isCompact ? 'basis-full' : 'basis-2/5'}`}
+        >
+          <Illustration source={REASON_IMAGES[reasonId]} size={38} />
+          <Text variant="caption" weight="medium" className="flex-1">
+            {t(`diary:reasons.${reasonId}`)}
+          </Text>
+        </Option>
+      ))}
+    </View>
+  );
+}
