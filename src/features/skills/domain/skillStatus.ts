@@ -4,7 +4,7 @@ import { findSkillByOrder, FREE_SKILL_COUNT, SKILLS, type Skill } from './skills
 /** `readOnly` is a Plus skill that was practised before Plus ended. */
 export type SkillStatus = 'available' | 'practised' | 'orderLocked' | 'plusLocked' | 'readOnly';
 
-export interface SkillAccess {
+interface SkillAccess {
   progress: SkillProgress;
   hasPlus: boolean;
 }
