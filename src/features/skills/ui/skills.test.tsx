@@ -31,7 +31,7 @@ describe('skill page', () => {
 
     await pressControl('Mark practised');
 
-    expect(screen.getByText('Practised 1 time')).toBeOnTheScreen();
+    expect(screen.getByText('Practised once')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Marked as practised' })).toBeDisabled();
     expect(screen.getByRole('button', { name: /Picture somewhere else, Up next/ })).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('player', () => {
     await pressControl('Finish');
     await pressControl('Done');
 
-    expect(screen.getByText('Practised 1 time')).toBeOnTheScreen();
+    expect(screen.getByText('Practised once')).toBeOnTheScreen();
   });
 
   test('leaving counts no practice', async () => {
