@@ -1,6 +1,7 @@
+import * as v from 'valibot';
 import { toMonthKey, type MonthKey } from '../../../shared/date/localDate';
 import type { KeyValueStorage } from '../../../shared/storage/KeyValueStorage';
-import { writeOrFreeSpace } from '../../../shared/storage/storageErrors';
+import { ValueTooLargeError, writeOrFreeSpace } from '../../../shared/storage/storageErrors';
 import { decodeValue, encodeValue } from '../../../shared/storage/storedFormat';
 import type { Craving } from '../domain/craving';
 import {
@@ -13,7 +14,8 @@ import {
 import type { DiaryMonth, DiaryMonths, RecordKey } from '../domain/diaryMonth';
 import { listPhotoPaths, type FoodEntry } from '../domain/foodEntry';
 import {
-  createPendingOperation,
+  addPendingOperation,
+  mergeOperations,
   pendingOperationSchema,
   planRepair,
   type PendingOperation,
@@ -22,11 +24,12 @@ import { MonthStorage } from './MonthStorage';
 import type { PhotoStorage } from './services';
 
 const PENDING_OPERATION_KEY = 'diary:pendingOperation';
-const pendingOperationFormat = { schema: pendingOperationSchema };
+const pendingOperationsFormat = { schema: v.array(pendingOperationSchema) };
 
 /** Entries, cravings and their photos. Callers serialize changes through the write queue; see `changeDiary`. */
 export class DiaryRepository {
   private readonly monthStorage: MonthStorage;
+  private readonly repairedMonthKeys: MonthKey[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -55,13 +58,14 @@ export class DiaryRepository {
 
   /** Applies `change` wholly or not at all, and returns the months that it changed. */
   async applyChange(change: DiaryChange): Promise<DiaryMonths> {
-    const earlierOperation = await this.reconcilePendingOperation();
+    // Earlier operations are repaired afterwards, because `change` was derived from the unrepaired months.
+    const earlierOperations = await this.readOperations();
     const storedMonths = await this.readMonths(listChangedMonthKeys(change));
-    const operation = createPendingOperation(storedMonths, change, earlierOperation);
+    const operations = addPendingOperation(earlierOperations, storedMonths, change);
     const { writes, months } = planMonthWrites(storedMonths, change);
 
     const writeChange = async () => {
-      await this.storage.setItem(PENDING_OPERATION_KEY, encodeValue(pendingOperationFormat, operation));
+      await this.writeOperations(operations);
       for (const { sourceUri, path } of change.photoCopies ?? [])
         await this.photoStorage.copyPhoto(sourceUri, path);
       await this.writeMonths(writes);
@@ -74,30 +78,47 @@ export class DiaryRepository {
       await (isDeletion ? writeOrFreeSpace(writeChange, deleteRemovedPhotos) : writeChange());
       return months;
     } finally {
-      await this.tryRepair(operation);
+      await this.repairOperations(operations);
     }
   }
 
-  /** Repairs what an interrupted change left. Returns the operation if it must stay pending for another try. */
+  /** Repairs what interrupted changes left. Returns what must stay pending for another try. */
   async reconcilePendingOperation(): Promise<PendingOperation | null> {
-    const text = await this.storage.getItem(PENDING_OPERATION_KEY);
-    if (text === null) return null;
-    const operation = decodeValue(pendingOperationFormat, text);
-    return (await this.tryRepair(operation)) ? null : operation;
+    const operations = await this.readOperations();
+    return operations.length === 0 ? null : mergeOperations(await this.repairOperations(operations));
   }
 
-  /** A failed repair is not the caller's failure: the operation stays stored for the next change or launch. */
-  private async tryRepair(operation: PendingOperation): Promise<boolean> {
-    try {
-      const months = await this.readMonths(operation.monthKeys);
-      const { change, unreferencedPaths } = planRepair(operation, months);
-      await this.writeMonths(planMonthWrites(months, change).writes);
-      await this.deletePhotos(unreferencedPaths);
-      await this.storage.removeItem(PENDING_OPERATION_KEY);
-      return true;
-    } catch {
-      return false;
-    }
+  /** The months that repairs have written since the last call. Their copies in memory are outdated. */
+  takeRepairedMonthKeys(): MonthKey[] {
+    return this.repairedMonthKeys.splice(0);
+  }
+
+  private async readOperations(): Promise<PendingOperation[]> {
+    const text = await this.storage.getItem(PENDING_OPERATION_KEY);
+    return text === null ? [] : decodeValue(pendingOperationsFormat, text);
+  }
+
+  private async writeOperations(operations: PendingOperation[]): Promise<void> {
+    if (operations.length === 0) return this.storage.removeItem(PENDING_OPERATION_KEY);
+    await this.storage.setItem(PENDING_OPERATION_KEY, encodeValue(pendingOperationsFormat, operations));
+  }
+
+  /** Returns the operations whose repair failed. They stay stored for the next change or launch. Never rejects. */
+  private async repairOperations(operations: readonly PendingOperation[]): Promise<PendingOperation[]> {
+    const failedOperations: PendingOperation[] = [];
+    for (const operation of operations)
+      await this.repairOperation(operation).catch(() => failedOperations.push(operation));
+    // A repair is idempotent, so a finished operation that stays stored does no harm.
+    await this.writeOperations(failedOperations).catch(() => undefined);
+    return failedOperations;
+  }
+
+  private async repairOperation(operation: PendingOperation): Promise<void> {
+    const months = await this.readMonths(operation.monthKeys);
+    const { change, unreferencedPaths } = planRepair(operation, months);
+    this.repairedMonthKeys.push(...listChangedMonthKeys(change));
+    await this.writeMonths(planMonthWrites(months, change).writes);
+    await this.deletePhotos(unreferencedPaths);
   }
 
   private async readMonths(monthKeys: readonly MonthKey[]): Promise<DiaryMonths> {
@@ -114,6 +135,8 @@ export class DiaryRepository {
         await this.monthStorage.writeMonth(write.monthKey, write.month);
       }
     } catch (error) {
+      // An oversized value never reached the storage, so that write needs no undo.
+      if (error instanceof ValueTooLargeError) attemptedWrites.shift();
       // If undoing fails too, the months are as an interruption leaves them, and the repair completes the change.
       await this.undoWrites(attemptedWrites).catch(() => undefined);
       throw error;

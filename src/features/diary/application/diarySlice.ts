@@ -43,6 +43,9 @@ export const diarySlice = createSlice({
   },
   selectors: {
     selectLoadedMonths: (state) => state.months,
+    /** The months that stay in memory although their reload failed. */
+    selectStaleMonthKeys: (state) =>
+      Object.keys(state.months).filter((monthKey) => state.unreadableMonths[monthKey]),
     selectMonthsStatus(state, monthKeys: readonly MonthKey[]): 'ready' | 'loading' | 'unreadable' {
       const missingKeys = monthKeys.filter((monthKey) => !state.months[monthKey]);
       if (missingKeys.length === 0) return 'ready';
@@ -60,5 +63,10 @@ export const diarySlice = createSlice({
 });
 
 export const { storeMonths, markMonthUnreadable, retainMonths, releaseMonths } = diarySlice.actions;
-export const { selectLoadedMonths, selectMonthsStatus, selectLoadedEntry, selectLoadedCraving } =
-  diarySlice.selectors;
+export const {
+  selectLoadedMonths,
+  selectStaleMonthKeys,
+  selectMonthsStatus,
+  selectLoadedEntry,
+  selectLoadedCraving,
+} = diarySlice.selectors;

@@ -2,12 +2,27 @@ import type { AppThunk } from '../../../app/store/storeTypes';
 import type { MonthKey } from '../../../shared/date/localDate';
 import { listChangedMonthKeys, type DiaryChange } from '../domain/diaryChange';
 import type { DiaryRepository } from './DiaryRepository';
-import { confirmDiaryChange, markMonthUnreadable, selectLoadedMonths, storeMonths } from './diarySlice';
+import {
+  confirmDiaryChange,
+  markMonthUnreadable,
+  selectLoadedMonths,
+  selectStaleMonthKeys,
+  storeMonths,
+} from './diarySlice';
 
 function readMonthIntoState(monthKey: MonthKey): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { diaryRepository }) => {
     const month = await diaryRepository.readMonth(monthKey).catch(() => null);
     dispatch(month ? storeMonths({ [monthKey]: month }) : markMonthUnreadable(monthKey));
+  };
+}
+
+/** Reloads `monthKeys`, the months that a repair has written, and those whose last reload failed. */
+function reloadStaleMonths(monthKeys: readonly MonthKey[] = []): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { diaryRepository }) => {
+    const repairedKeys = diaryRepository.takeRepairedMonthKeys();
+    for (const monthKey of new Set([...monthKeys, ...repairedKeys, ...selectStaleMonthKeys(getState())]))
+      await dispatch(readMonthIntoState(monthKey));
   };
 }
 
@@ -31,14 +46,15 @@ export function changeDiary(
   return (dispatch, _getState, { diaryRepository, writeQueue }) =>
     writeQueue.runExclusive(async () => {
       const change = await createChange(diaryRepository);
-      if (change === null) return;
+      if (change === null) return dispatch(reloadStaleMonths());
       try {
         dispatch(storeMonths(await diaryRepository.applyChange(change)));
       } catch (error) {
         // A change that could not be undone was completed instead, so the state must follow the storage.
-        for (const monthKey of listChangedMonthKeys(change)) await dispatch(readMonthIntoState(monthKey));
+        await dispatch(reloadStaleMonths(listChangedMonthKeys(change)));
         throw error;
       }
+      await dispatch(reloadStaleMonths());
       dispatch(confirmDiaryChange(change));
     });
 }
