@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK, type Weekday } from '../../src/shared/date/localDate';
 import { deviceSystem } from '../../src/shared/system/infrastructure/deviceSystem';
 import { FakeSystem } from '../FakeSystem';
 
@@ -8,6 +9,7 @@ const RELOAD_DELAY_MS = 200;
 export class BrowserSystem extends FakeSystem {
   override locale = {
     ...deviceSystem.getLocale(),
+    firstWeekday: (new Intl.Locale(navigator.language).getWeekInfo().firstDay % DAYS_PER_WEEK) as Weekday,
     uses24HourClock: !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
     usesOunces: navigator.language.endsWith('-US'),
   };

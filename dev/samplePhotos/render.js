@@ -5,7 +5,7 @@ const sampleFoods = require('./sampleFoods.json');
 
 const WIDTH = 720;
 const HEIGHT = 960;
-const FOOD_SIZE = 420;
+const FOOD_SIZE = 380;
 
 function drawTable(color) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
@@ -14,7 +14,7 @@ function drawTable(color) {
     </radialGradient>
     <filter id="blur" x="-50%" y="-100%" width="200%" height="300%"><feGaussianBlur stdDeviation="18"/></filter>
     <rect width="100%" height="100%" fill="${color}"/><rect width="100%" height="100%" fill="url(#light)"/>
-    <ellipse cx="370" cy="664" rx="160" ry="30" opacity="0.28" filter="url(#blur)"/>
+    <ellipse cx="370" cy="646" rx="145" ry="30" opacity="0.28" filter="url(#blur)"/>
   </svg>`;
 }
 

@@ -5,7 +5,7 @@ import type { Scenario } from './seedScenario';
 const FREE_PRACTICES = ['mindful-pause', 'mindful-pause', 'mindful-pause', 'guided-imagery'];
 
 function createSampleScenario(): Scenario {
-  const diary = generateDiary({ dayCount: 42, entryCounts: [0, 1, 2, 2, 3, 3, 4, 3] });
+  const diary = generateDiary({ dayCount: 42, entryCounts: [0, 1, 2, 2, 3, 3, 4, 3], seed: 315 });
   return { ...diary, checkInDates: diary.checkInDates.slice(-6), practisedSkillIds: FREE_PRACTICES };
 }
 

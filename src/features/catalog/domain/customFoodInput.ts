@@ -14,7 +14,7 @@ export interface CustomFoodInput {
   portionText: string;
 }
 
-export type CustomFoodValues = Pick<CustomFood, 'name' | 'kind' | 'sugarPer100g' | 'portionGrams'>;
+type CustomFoodValues = Pick<CustomFood, 'name' | 'kind' | 'sugarPer100g' | 'portionGrams'>;
 
 /** Drink labels give millilitres, which count as grams. */
 const MILLILITRE_SUFFIX = /(ml|мл|مل|毫升)\.?\s*$/i;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { GRAM_SUFFIX, parseDecimal } from '../../../shared/number/parseDecimal';
 
-export const MIN_PORTION_GRAMS = 1;
+const MIN_PORTION_GRAMS = 1;
 export const MAX_PORTION_GRAMS = 3000;
 
 export const portionGramsSchema = v.pipe(

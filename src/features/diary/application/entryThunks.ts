@@ -16,7 +16,7 @@ export interface CravingLink extends RecordKey {
 }
 
 /** `keep` leaves the coordinates, `current` adds the device's after the save, and `none` removes them. */
-export type LocationChoice = 'keep' | 'current' | 'none';
+type LocationChoice = 'keep' | 'current' | 'none';
 
 interface NewEntry {
   /** Chosen when the form opens, so that a retried save cannot add a second entry. */

@@ -8,7 +8,7 @@ const recentFoodSchema = v.object({
   usualPortion: v.nullable(v.pick(foodEntrySchema, ['portionGrams', 'portionLabelKey', 'portionCount'])),
 });
 
-export type RecentFood = v.InferOutput<typeof recentFoodSchema>;
+type RecentFood = v.InferOutput<typeof recentFoodSchema>;
 
 export const recentFoodsFormat = { schema: v.object({ foods: v.array(recentFoodSchema) }) };
 

@@ -87,9 +87,9 @@ describe('Log food', () => {
     const services = createFakeServices();
     services.system.locale = {
       ...services.system.locale,
-      languageTags: ['th-TH-u-ca-buddhist', 'en-u-nu-arab'],
+      languageTags: ['th-TH-u-ca-buddhist', 'ar-EG'],
     };
-    await renderApp({ services });
+    await renderApp({ services, scenario: { settings: { language: 'en' } } });
 
     await pressControl('Log food');
     await completeLogFood();

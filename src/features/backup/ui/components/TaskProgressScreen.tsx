@@ -2,6 +2,7 @@ import packageImage from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
+import { useScreenAwake } from '../../../../shared/hooks/useScreenAwake';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { Button, ProgressBar, Screen, StatusView, Text } from '../../../../shared/ui';
 
@@ -18,6 +19,8 @@ export function TaskProgressScreen({ screenTitle, title, progress, onCancel }: T
   // A task stops only after its current step, which can take seconds.
   const [isCancelling, setIsCancelling] = useState(false);
   useAnnouncement(title);
+  // Auto-lock would suspend a long task.
+  useScreenAwake();
 
   function requestCancellation() {
     setIsCancelling(true);

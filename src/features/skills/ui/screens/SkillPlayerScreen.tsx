@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../../app/navigation/routes';
 import { useAppDispatch } from '../../../../shared/hooks/storeHooks';
+import { useScreenAwake } from '../../../../shared/hooks/useScreenAwake';
 import { GradientFill, LightStatusBar, playHaptic } from '../../../../shared/ui';
 import { practiseSkill } from '../../application/practiseSkill';
 import { getSkill } from '../../domain/skills';
@@ -15,6 +16,7 @@ export function SkillPlayerScreen({ navigation, route }: ScreenProps<'SkillPlaye
   const dispatch = useAppDispatch();
   const skill = getSkill(skillId);
   const [isComplete, setIsComplete] = useState(false);
+  useScreenAwake();
 
   function finishPractice() {
     playHaptic('success');

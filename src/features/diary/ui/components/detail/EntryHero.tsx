@@ -21,7 +21,9 @@ export function EntryHero({ entry }: { entry: FoodEntry }) {
       <View className="aspect-square overflow-hidden rounded-t-card bg-accentSurface">
         {/* A blurred copy fills the frame around a photo of any aspect ratio. */}
         {entry.cutoutPath === null && (
-          <Photo uri={photoStorage.getUri(entry.thumbnailPath)} blurRadius={24} />
+          <View className="absolute -inset-12">
+            <Photo uri={photoStorage.getUri(entry.thumbnailPath)} blurRadius={24} />
+          </View>
         )}
         <Photo
           uri={photoStorage.getUri(path)}
