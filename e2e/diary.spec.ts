@@ -6,7 +6,7 @@ async function pressButton(page: Page, name: string | RegExp) {
 }
 
 async function saveHalfCola(page: Page) {
-  await page.getByRole('radio', { name: 'Cola' }).click();
+  await page.getByRole('radio', { name: 'Cola', exact: true }).click();
   await page.getByRole('radio', { name: 'Can, 330 g' }).click();
   await page.getByRole('radio', { name: '50%' }).click();
   await pressButton(page, 'Save');

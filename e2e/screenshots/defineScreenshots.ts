@@ -5,6 +5,7 @@ import type { ScenarioName } from '../../dev/scenarios/namedScenarios';
 import { createLocalization } from '../../src/shared/i18n/createLocalization';
 import { isRtlLanguage, resolveLanguage } from '../../src/shared/i18n/languages';
 import type en from '../../src/shared/i18n/locales/en';
+import { findLayoutProblems } from './findLayoutProblems';
 import { scaleText } from './scaleText';
 
 const environment = process.env as Record<string, string | undefined>;
@@ -28,7 +29,7 @@ export interface ScreenshotContext {
   t: TFunction<['common', ...Namespace[]]>;
   /** Presses the last visible control whose accessible name contains `name`. */
   press: (name: string | RegExp, role?: 'button' | 'tab' | 'radio' | 'switch') => Promise<void>;
-  /** Writes `<name>-<theme>.png`. */
+  /** Writes `<name>-<theme>.png`, and prints the layout problems that it can measure. */
   capture: (name: string) => Promise<void>;
   /** Scrolls the screen's content down by most of its height. */
   scrollDown: () => Promise<void>;
@@ -41,7 +42,12 @@ interface StartOptions {
 }
 
 function createContext(page: Page): ScreenshotContext {
-  const deviceLocale = { languageTags: [locale], firstWeekday: 0 as const, uses24HourClock: false, usesOunces: false };
+  const deviceLocale = {
+    languageTags: [locale],
+    firstWeekday: 0 as const,
+    uses24HourClock: false,
+    usesOunces: false,
+  };
   return {
     page,
     t: createLocalization(language, deviceLocale).i18n.t,
@@ -52,6 +58,7 @@ function createContext(page: Page): ScreenshotContext {
         await page.waitForTimeout(ANIMATION_MS);
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png` });
       }
+      for (const problem of await page.evaluate(findLayoutProblems)) console.warn(`${name}: ${problem}`);
     },
     async scrollDown() {
       await page.mouse.move(width / 2, viewport.height / 2);

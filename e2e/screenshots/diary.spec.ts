@@ -6,7 +6,11 @@ async function openForm({ t, press }: ScreenshotContext) {
 }
 
 async function openEntry({ page }: ScreenshotContext) {
-  await page.getByRole('button').filter({ has: page.getByTestId(/^photo/) }).first().click();
+  await page
+    .getByRole('button')
+    .filter({ has: page.getByTestId(/^photo/) })
+    .first()
+    .click();
 }
 
 defineScreenshots('log food', { scenario: 'sample' }, async ({ t, page, press, capture, scrollDown }) => {
@@ -37,38 +41,58 @@ defineScreenshots('log food', { scenario: 'sample' }, async ({ t, page, press, c
   await capture('log-saved');
 });
 
-defineScreenshots('log faults', { scenario: 'sample', faults: ['storage-full', 'cutout-fails'] }, async (context) => {
-  const { t, page, press, capture } = context;
-  await openForm(context);
-  await press(t('diary:form.removeBackground'));
-  await capture('log-cutout-failed');
-  await page.getByRole('radio').first().click();
-  await press(t('actions.save'));
-  await capture('log-storage-full');
-});
+defineScreenshots(
+  'log faults',
+  { scenario: 'sample', faults: ['storage-full', 'cutout-fails'] },
+  async (context) => {
+    const { t, page, press, capture } = context;
+    await openForm(context);
+    await press(t('diary:form.removeBackground'));
+    await capture('log-cutout-failed');
+    await page.getByRole('radio').first().click();
+    await press(t('actions.save'));
+    await capture('log-storage-full');
+  },
+);
 
-defineScreenshots('log location denied', { scenario: 'onboarded', faults: ['location-denied'] }, async (context) => {
-  await openForm(context);
-  await context.press(context.t('diary:location.toggle'), 'switch');
-  await context.scrollDown();
-  await context.capture('log-location-denied');
-});
+defineScreenshots(
+  'log location denied',
+  { scenario: 'onboarded', faults: ['location-denied'] },
+  async (context) => {
+    await openForm(context);
+    await context.press(context.t('diary:location.toggle'), 'switch');
+    await context.scrollDown();
+    await context.capture('log-location-denied');
+  },
+);
 
-defineScreenshots('camera denied', { scenario: 'onboarded', faults: ['camera-denied'] }, async ({ t, press, capture }) => {
-  await press(t('actions.logFood'));
-  await capture('log-camera-denied');
-});
+defineScreenshots(
+  'camera denied',
+  { scenario: 'onboarded', faults: ['camera-denied'] },
+  async ({ t, press, capture }) => {
+    await press(t('actions.logFood'));
+    await capture('log-camera-denied');
+  },
+);
 
-defineScreenshots('photos denied', { scenario: 'onboarded', faults: ['photos-denied'] }, async ({ t, press, capture }) => {
-  await press(t('actions.logFood'));
-  await press(t('diary:camera.choosePhoto'));
-  await capture('log-photos-denied');
-});
+defineScreenshots(
+  'photos denied',
+  { scenario: 'onboarded', faults: ['photos-denied'] },
+  async ({ t, press, capture }) => {
+    await press(t('actions.logFood'));
+    await press(t('diary:camera.choosePhoto'));
+    await capture('log-photos-denied');
+  },
+);
 
-defineScreenshots('camera unavailable', { scenario: 'onboarded', parameters: { camera: 'unavailable' } }, async (context) => {
-  await context.press(context.t('actions.logFood'));
-  await context.capture('log-camera-unavailable');
-});
+defineScreenshots(
+  'camera unavailable',
+  { scenario: 'onboarded', parameters: { camera: 'unavailable' } },
+  async (context) => {
+    await context.press(context.t('actions.logFood'));
+    await context.capture('log-camera-unavailable');
+  },
+);
 
 defineScreenshots('entry', { scenario: 'sample' }, async (context) => {
   const { t, press, capture, scrollDown } = context;
@@ -83,10 +107,14 @@ defineScreenshots('entry', { scenario: 'sample' }, async (context) => {
   await capture('entry-edit');
 });
 
-defineScreenshots('entry without photo', { scenario: 'sample', faults: ['photos-missing'] }, async (context) => {
-  await openEntry(context);
-  await context.capture('entry-photo-missing');
-});
+defineScreenshots(
+  'entry without photo',
+  { scenario: 'sample', faults: ['photos-missing'] },
+  async (context) => {
+    await openEntry(context);
+    await context.capture('entry-photo-missing');
+  },
+);
 
 defineScreenshots('own foods', { scenario: 'onboarded' }, async ({ t, page, press, capture }) => {
   await press(t('today:openSettings'));

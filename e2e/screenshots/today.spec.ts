@@ -10,18 +10,26 @@ defineScreenshots('today', { scenario: 'sample' }, async ({ t, press, capture, s
 
 defineScreenshots('today empty', { scenario: 'onboarded' }, ({ capture }) => capture('today-empty'));
 
-defineScreenshots('today hidden', { scenario: 'hidden-numbers' }, ({ capture }) => capture('today-hidden-numbers'));
+defineScreenshots('today hidden', { scenario: 'hidden-numbers' }, ({ capture }) =>
+  capture('today-hidden-numbers'),
+);
 
 defineScreenshots('today unreadable', { scenario: 'sample', faults: ['month-unreadable'] }, ({ capture }) =>
   capture('today-unreadable'),
 );
 
-defineScreenshots('launch error', { scenario: 'sample', faults: ['read-error'] }, async ({ t, page, capture }) => {
-  await page.getByText(t('launchError.title')).waitFor();
-  await capture('launch-error');
-});
+defineScreenshots(
+  'launch error',
+  { scenario: 'sample', faults: ['read-error'] },
+  async ({ t, page, capture }) => {
+    await page.getByText(t('launchError.title')).waitFor();
+    await capture('launch-error');
+  },
+);
 
-defineScreenshots('launch slow', { scenario: 'sample', faults: ['slow-read'] }, ({ capture }) => capture('launch-slow'));
+defineScreenshots('launch slow', { scenario: 'sample', faults: ['slow-read'] }, ({ capture }) =>
+  capture('launch-slow'),
+);
 
 defineScreenshots('crash', { scenario: 'onboarded' }, async ({ t, page, press, capture }) => {
   await page.evaluate(() => {

@@ -38,7 +38,7 @@ export function Photo({
           testID="photo"
           source={{ uri }}
           recyclingKey={uri}
-          alt={label ?? ''}
+          accessibilityLabel={label ?? ''}
           accessible={label !== undefined}
           contentFit={isUncropped ? 'contain' : 'cover'}
           blurRadius={blurRadius}
