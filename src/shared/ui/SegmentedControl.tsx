@@ -6,8 +6,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TONES = {
-  inset: { trackClass: 'bg-border', color: 'text' },
-  onHeader: { trackClass: 'bg-white/20', color: 'onHeader' },
+  inset: { trackClass: 'bg-border', segmentClass: 'grow', color: 'text' },
+  // Yoga widens a row with growing children to all available width, which would wrap it below the title.
+  onHeader: { trackClass: 'bg-white/20', segmentClass: '', color: 'onHeader' },
 } as const;
 
 interface Segment<Value> {
@@ -38,7 +39,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="radio"
             label={accessibilityLabel ?? label}
             aria-checked={isSelected}
-            className="shrink grow py-1"
+            className={`shrink py-1 ${tone.segmentClass}`}
             onPress={() => {
               playHaptic('selection');
               props.onChange(value);
