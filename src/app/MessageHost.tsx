@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCheckIn } from '../features/streak/ui/useCheckIn';
@@ -45,7 +46,7 @@ function MessageBar({ message }: { message: Message }) {
         onPress={() => dispatch(dismissMessage())}
       >
         <Icon icon={MESSAGE_ICONS[message.kind]} size={20} color="onInverse" />
-        <Text color="onInverse" className="flex-1">
+        <Text variant="caption" weight="medium" color="onInverse" className="flex-1">
           {message.text}
         </Text>
       </Touchable>
@@ -58,7 +59,7 @@ function MessageBar({ message }: { message: Message }) {
             checkIn();
           }}
         >
-          <Text weight="semibold" color="inverseAccent">
+          <Text variant="caption" weight="semibold" color="inverseAccent">
             {t('actions.checkIn')}
           </Text>
         </Touchable>
@@ -67,7 +68,7 @@ function MessageBar({ message }: { message: Message }) {
   );
 }
 
-/** Shows the current message above every screen. */
+/** Shows the current message above every screen and the keyboard. */
 export function MessageHost() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -81,10 +82,13 @@ export function MessageHost() {
 
   if (message === null) return null;
   return (
-    <View className="absolute inset-x-5" style={{ bottom: insets.bottom + BOTTOM_OFFSET }}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={{ position: 'absolute', start: 20, end: 20, bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
       <Animated.View key={message.text} entering={FadeInDown.duration(200)}>
         <MessageBar message={message} />
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
