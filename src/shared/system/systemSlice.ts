@@ -7,11 +7,13 @@ export const activateApp = createAction('system/activateApp');
 interface SystemState {
   deviceLocale: DeviceLocale;
   hasWriteFailed: boolean;
+  openSheetCount: number;
 }
 
 const initialState: SystemState = {
   deviceLocale: { languageTags: [], firstWeekday: 1, uses24HourClock: true, usesOunces: false },
   hasWriteFailed: false,
+  openSheetCount: 0,
 };
 
 export const systemSlice = createSlice({
@@ -25,13 +27,21 @@ export const systemSlice = createSlice({
     setWriteFailed(state, { payload }: PayloadAction<boolean>) {
       state.hasWriteFailed = payload;
     },
+    registerSheet(state) {
+      state.openSheetCount += 1;
+    },
+    unregisterSheet(state) {
+      state.openSheetCount -= 1;
+    },
   },
   selectors: {
     selectDeviceLocale: (state) => state.deviceLocale,
     selectFirstWeekday: (state) => state.deviceLocale.firstWeekday,
     selectHasWriteFailed: (state) => state.hasWriteFailed,
+    selectHasOpenSheet: (state) => state.openSheetCount > 0,
   },
 });
 
-export const { setDeviceLocale, setWriteFailed } = systemSlice.actions;
-export const { selectDeviceLocale, selectFirstWeekday, selectHasWriteFailed } = systemSlice.selectors;
+export const { setDeviceLocale, setWriteFailed, registerSheet, unregisterSheet } = systemSlice.actions;
+export const { selectDeviceLocale, selectFirstWeekday, selectHasWriteFailed, selectHasOpenSheet } =
+  systemSlice.selectors;

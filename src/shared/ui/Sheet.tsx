@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAppDispatch } from '../hooks/storeHooks';
 import { useBottomPadding } from '../hooks/useBottomPadding';
+import { registerSheet, unregisterSheet } from '../system/systemSlice';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
@@ -20,9 +22,11 @@ interface SheetProps {
 /**
  * A bottom sheet. It is a native modal, so it holds the screen reader's focus and takes Android's back button.
  * iOS presents one modal at a time: change a sheet's content rather than opening a second sheet from it.
+ * A sheet that opens without a press must wait until `selectHasOpenSheet` is false.
  */
 export function Sheet({ isVisible, onClose, title, children }: SheetProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { colorScheme } = useTheme();
   const bottomPadding = useBottomPadding();
   const offset = useSharedValue(SLIDE_DISTANCE);
@@ -31,6 +35,12 @@ export function Sheet({ isVisible, onClose, title, children }: SheetProps) {
   useEffect(() => {
     offset.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, { duration: 240 }));
   }, [isVisible, offset]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    dispatch(registerSheet());
+    return () => void dispatch(unregisterSheet());
+  }, [dispatch, isVisible]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

@@ -81,3 +81,16 @@ test('waits for the tabs, then celebrates all new badges in one sheet', async ()
   for (const expectedText of ['2 new badges', 'First spark', 'Plus member'])
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('celebrates only after an open sheet closes, because iOS presents one modal at a time', async () => {
+  await renderApp();
+  await pressControl('Check in');
+  await pressControl('Quick actions');
+  await advanceClock(CELEBRATION_TIMEOUT_MS);
+  expect(screen.queryByText('Nice', { includeHiddenElements: true })).toBeNull();
+
+  await pressControl('Close');
+  await advanceClock(CELEBRATION_TIMEOUT_MS);
+
+  expect(screen.getByText('Nice')).toBeOnTheScreen();
+});

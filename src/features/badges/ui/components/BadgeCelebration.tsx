@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../../shared/hooks/storeHooks';
+import { selectHasOpenSheet } from '../../../../shared/system/systemSlice';
 import { Button, Illustration, playHaptic, Sheet } from '../../../../shared/ui';
 import { markCelebrated, selectUncelebratedIds } from '../../application/badgesSlice';
 import { BADGES, type Badge } from '../../domain/badges';
@@ -48,18 +49,19 @@ export function BadgeCelebration() {
   const { t } = useTranslation('badges');
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const hasOpenSheet = useAppSelector(selectHasOpenSheet);
   const uncelebratedIds = useAppSelector(selectUncelebratedIds);
   // Kept after dismissal, so that the sheet does not empty while it fades out.
   const [shownIds, setShownIds] = useState<readonly string[]>([]);
 
   useEffect(() => {
-    if (!isFocused || uncelebratedIds.length === 0) return;
+    if (!isFocused || hasOpenSheet || uncelebratedIds.length === 0) return;
     const timer = setTimeout(() => {
       setShownIds(uncelebratedIds);
       playHaptic('success');
     }, CELEBRATION_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isFocused, uncelebratedIds]);
+  }, [hasOpenSheet, isFocused, uncelebratedIds]);
 
   const badges = BADGES.filter((badge) => shownIds.includes(badge.id));
   const onlyBadge = badges.length === 1 ? badges[0] : undefined;
