@@ -22,6 +22,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         role="tab"
         label={t(`tabs.${name}`)}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={t(`tabs.${name}`)}
         className="flex-1 items-center pt-2"
         onPress={() => navigation.navigate(name)}
       >
@@ -30,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         >
           <Icon icon={TAB_ICONS[name]} color={color} />
         </View>
-        <Text variant="micro" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
           {t(`tabs.${name}`)}
         </Text>
       </Touchable>

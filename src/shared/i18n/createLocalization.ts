@@ -35,6 +35,9 @@ export function createLocalization(language: Language, deviceLocale: DeviceLocal
     language,
     formatLocale,
     ...formatters,
+    /** Joins the short facts of a row. The separator is translated because a middle dot looks like an Arabic zero. */
+    joinDetails: (details: readonly (string | null | undefined)[]) =>
+      details.filter(Boolean).join(i18n.t('common:separator')),
     formatGrams: (grams: number) => i18n.t('common:grams', { value: grams }),
   };
 }

@@ -18,11 +18,11 @@ export function StatusView({ image, tint = 'accentSurface', title, body, childre
   return (
     <View className="grow items-center justify-center gap-2 py-6">
       <IllustrationTile source={image} size={104} tint={tint} isRound />
-      <Text role="heading" variant="heading" className="mt-2 text-center">
+      <Text role="heading" variant="heading" className="mt-2 self-stretch text-center">
         {title}
       </Text>
       {body && (
-        <Text color="textMuted" className="text-center">
+        <Text color="textMuted" className="self-stretch text-center">
           {body}
         </Text>
       )}

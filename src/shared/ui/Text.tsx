@@ -10,9 +10,13 @@ const VARIANTS = {
   display: { className: 'text-display', weight: 'semibold' },
   title: { className: 'text-title', weight: 'semibold' },
   heading: { className: 'text-heading', weight: 'semibold' },
+  /** The title of a top bar, which scales as little as the system's own. */
+  navigation: { className: 'text-navigation', weight: 'semibold' },
   body: { className: 'text-body', weight: 'regular' },
   caption: { className: 'text-caption', weight: 'regular' },
-  /** For cells of a fixed width: tab labels and calendar days. */
+  /** Tab labels do not scale, as in the system's tab bars. */
+  tab: { className: 'text-tab', weight: 'medium' },
+  /** For cells of a fixed width, such as calendar days. */
   micro: { className: 'text-micro', weight: 'medium' },
 } as const;
 

@@ -24,7 +24,7 @@ export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'su
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-row items-center gap-3 px-5 pb-2" style={{ paddingTop: insets.top + 8 }}>
+    <View className="flex-row items-center gap-2 px-5 pb-2" style={{ paddingTop: insets.top + 8 }}>
       <IconButton
         label={t(`actions.${exitKind}`)}
         icon={exitKind === 'back' ? ArrowLeft : X}
@@ -32,11 +32,11 @@ export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'su
         variant={variant}
         onPress={onExit ?? (() => navigation.goBack())}
       />
-      <View className="flex-1">
+      <View className={typeof title === 'string' ? 'shrink grow' : 'flex-1'}>
         {typeof title === 'string' ? (
           <Text
             role="heading"
-            variant="heading"
+            variant="navigation"
             color={variant === 'surface' ? 'text' : 'onDark'}
             className="text-center"
           >
@@ -46,7 +46,8 @@ export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'su
           title
         )}
       </View>
-      <View className="min-w-11">{action}</View>
+      {/* The spacer centres the title, and yields its width to a long one. */}
+      {action ?? <View className="w-11 shrink-[100]" />}
     </View>
   );
 }

@@ -4,13 +4,13 @@ import { useLocalization } from '../../../shared/i18n/LocalizationProvider';
 
 export function useBackupText() {
   const { t } = useTranslation('backup');
-  const { formatDate } = useLocalization();
+  const { formatDate, joinDetails } = useLocalization();
   return {
     formatBackupDate: (timestamp: string) =>
       formatDate(toLocalDate(new Date(timestamp)), 'shortMonthDayYear'),
     formatSkippedMonths: (monthKeys: readonly MonthKey[]) =>
       t('skippedMonths', {
-        months: monthKeys.map((key) => formatDate(`${key}-01`, 'monthYear')).join(' · '),
+        months: joinDetails(monthKeys.map((key) => formatDate(`${key}-01`, 'monthYear'))),
       }),
   };
 }

@@ -5,7 +5,7 @@ import type { EntryPortion } from '../domain/foodEntry';
 
 export function usePortionText() {
   const { t, i18n } = useTranslation('portions');
-  const { formatGrams } = useLocalization();
+  const { formatGrams, joinDetails } = useLocalization();
 
   /** "3 cookies", or null for typed grams and for a preset that a later catalogue has dropped. */
   function formatPresetCount({ portionLabelKey, portionCount }: EntryPortion): string | null {
@@ -19,6 +19,6 @@ export function usePortionText() {
       formatPresetCount(portion) ?? formatGrams(portion.portionGrams),
     /** "3 cookies · 48 g" or "48 g". */
     formatFullPortion: (portion: EntryPortion) =>
-      [formatPresetCount(portion), formatGrams(portion.portionGrams)].filter(Boolean).join(' · '),
+      joinDetails([formatPresetCount(portion), formatGrams(portion.portionGrams)]),
   };
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Card, Illustration, Text } from '../../../../shared/ui';
@@ -22,6 +23,7 @@ interface BarChartProps {
 }
 
 export function BarChart({ title, summary, rows }: BarChartProps) {
+  const { t } = useTranslation();
   const isCompact = useIsCompact();
   const maxValue = Math.max(...rows.map((row) => row.value));
   return (
@@ -46,7 +48,11 @@ export function BarChart({ title, summary, rows }: BarChartProps) {
             <View className="flex-row items-end justify-between gap-3">
               <Text variant="caption" className="shrink">
                 {row.name}
-                {row.detail && <Text variant="caption" color="textMuted">{` · ${row.detail}`}</Text>}
+                {row.detail && (
+                  <Text variant="caption" color="textMuted">
+                    {t('separator') + row.detail}
+                  </Text>
+                )}
               </Text>
               <Text variant="caption" weight="semibold" className="shrink-0">
                 {row.valueText}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Chevron, IllustrationTile, Text, Touchable } from '../../../../shared/ui';
 import { useSugarText } from '../../../preferences/ui/useSugarText';
 import type { Food } from '../../domain/food';
@@ -13,6 +14,7 @@ interface FoodRowProps {
 
 export const FoodRow = memo(function FoodRow({ food, onPress }: FoodRowProps) {
   const { t } = useTranslation('catalog');
+  const isCompact = useIsCompact();
   const sugarText = useSugarText()(food.sugarPer100g);
   const sugarContent = sugarText === null ? undefined : t('sugarContent', { sugar: sugarText });
   return (
@@ -22,7 +24,7 @@ export const FoodRow = memo(function FoodRow({ food, onPress }: FoodRowProps) {
       className="my-1 flex-row items-center gap-3 rounded-button bg-surface p-2 pe-3"
       onPress={() => onPress(food.id)}
     >
-      <IllustrationTile source={getFoodImage(food.imageKey)} size={48} />
+      {!isCompact && <IllustrationTile source={getFoodImage(food.imageKey)} size={48} />}
       <View className="flex-1">
         <Text weight="medium">{food.name}</Text>
         {sugarContent && (
@@ -31,7 +33,7 @@ export const FoodRow = memo(function FoodRow({ food, onPress }: FoodRowProps) {
           </Text>
         )}
       </View>
-      <Chevron />
+      {!isCompact && <Chevron />}
     </Touchable>
   );
 });

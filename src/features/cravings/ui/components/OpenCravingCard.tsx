@@ -13,7 +13,7 @@ import { findLatestOpenCraving } from '../../domain/openCravings';
 export function OpenCravingCard() {
   const { t } = useTranslation('cravings');
   const navigation = useAppNavigation();
-  const { formatTime } = useLocalization();
+  const { formatTime, joinDetails } = useLocalization();
   const currentDate = useAppSelector(selectCurrentLocalDate);
   const { months } = useDiaryMonths([addLocalDays(currentDate, -1), currentDate]);
   const cravings = Object.values(months).flatMap((month) => month.cravings);
@@ -27,7 +27,7 @@ export function OpenCravingCard() {
       image={REASON_IMAGES[craving.reasonId]}
       tint="cravingSurface"
       title={t('open.title')}
-      subtitle={[formatTime(craving.localTime), t('open.hint')].join(' · ')}
+      subtitle={joinDetails([formatTime(craving.localTime), t('open.hint')])}
       onPress={() => navigation.navigate('CravingOutcome', { id: craving.id, localDate: craving.localDate })}
     />
   );

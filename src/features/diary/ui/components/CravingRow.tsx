@@ -8,7 +8,7 @@ import { REASON_IMAGES } from '../cravingImages';
 /** A resolved craving. It looks the same for all four outcomes. */
 export function CravingRow({ craving }: { craving: Craving }) {
   const { t } = useTranslation('diary');
-  const { formatTime } = useLocalization();
+  const { formatTime, joinDetails } = useLocalization();
   const title = t('day.craving', { reason: t(`reasons.${craving.reasonId}`) });
   const details = [formatTime(craving.localTime), craving.outcome && t(`outcomes.${craving.outcome}`)];
   return (
@@ -23,7 +23,7 @@ export function CravingRow({ craving }: { craving: Craving }) {
       <View className="flex-1 gap-0.5">
         <Text weight="medium">{title}</Text>
         <Text variant="caption" color="textMuted">
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
     </View>

@@ -14,7 +14,7 @@ export function EntryRow({ entry }: { entry: FoodEntry }) {
   const { t } = useTranslation('diary');
   const navigation = useAppNavigation();
   const isCompact = useIsCompact();
-  const { formatTime, formatPercent } = useLocalization();
+  const { formatTime, formatPercent, joinDetails } = useLocalization();
   const { name } = useEntryFood()(entry);
   const sugarText = useSugarText()(entry.sugarGrams);
   const portion = usePortionText().formatShortPortion(entry);
@@ -39,7 +39,7 @@ export function EntryRow({ entry }: { entry: FoodEntry }) {
       <View className="flex-1 items-start gap-0.5">
         <Text weight="medium">{name}</Text>
         <Text variant="caption" color="textMuted">
-          {time} · {amount}
+          {joinDetails([time, amount])}
         </Text>
         {cravingText && <Tag label={cravingText} />}
         {isCompact && sugarFigure}

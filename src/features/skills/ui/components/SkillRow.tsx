@@ -2,7 +2,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
+import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
 import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { ActionCard, Chevron, Icon, Tag } from '../../../../shared/ui';
 import { selectPractisedCount, selectSkillStatus } from '../../application/skillSelectors';
 import type { Skill } from '../../domain/skills';
@@ -11,7 +13,9 @@ import { useSkillText } from '../useSkillText';
 
 export function SkillRow({ skill, onPress }: { skill: Skill; onPress: () => void }) {
   const { t } = useTranslation(['skills', 'common']);
+  const { joinDetails } = useLocalization();
   const isCompact = useIsCompact();
+  const hasNarrowColumns = useHasNarrowColumns();
   const { title, duration } = useSkillText(skill);
   const status = useAppSelector((state) => selectSkillStatus(state, skill));
   const count = useAppSelector((state) => selectPractisedCount(state, skill));
@@ -29,8 +33,8 @@ export function SkillRow({ skill, onPress }: { skill: Skill; onPress: () => void
       details: [t('locked'), duration],
       accessory: <Icon icon={Lock} size={18} color="textMuted" />,
     },
-    // With large text, the tag would leave no width for the title.
-    plusLocked: isCompact
+    // In a narrow row, the tag would leave too little width for the title.
+    plusLocked: hasNarrowColumns
       ? { details: [t('common:plus'), duration], accessory: <Icon icon={Lock} size={18} color="plus" /> }
       : { details: [duration], accessory: <Tag tone="plus" icon={Lock} label={t('common:plus')} /> },
   }[status];
@@ -41,9 +45,10 @@ export function SkillRow({ skill, onPress }: { skill: Skill; onPress: () => void
       image={SKILL_PICTURES[skill.id].image}
       tint={status === 'orderLocked' || status === 'plusLocked' ? undefined : SKILL_PICTURES[skill.id].tint}
       title={numberedTitle}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       label={[numberedTitle, ...spokenDetails].join(', ')}
-      accessory={accessory}
+      // With large text the title needs the full width, and the subtitle states the status.
+      accessory={!isCompact && accessory}
       variant={status === 'available' ? 'highlighted' : 'raised'}
       onPress={onPress}
     />

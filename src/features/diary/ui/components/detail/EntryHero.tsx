@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
 import { useServices } from '../../../../../shared/hooks/useServices';
-import { Card, Text } from '../../../../../shared/ui';
+import { Card, Notice } from '../../../../../shared/ui';
 import { selectAreNumbersHidden } from '../../../../preferences/application/preferencesSlice';
 import type { FoodEntry } from '../../../domain/foodEntry';
 import { useEntryFood } from '../../useEntryFood';
 import { Photo } from '../Photo';
-import { SugarFigure } from '../SugarFigure';
+import { SugarHeading } from '../SugarHeading';
 
 /** The large photo, with the food's name and estimate below it. */
 export function EntryHero({ entry }: { entry: FoodEntry }) {
-  const { t } = useTranslation(['diary', 'common']);
+  const { t } = useTranslation('diary');
   const { photoStorage } = useServices();
   const areNumbersHidden = useAppSelector(selectAreNumbersHidden);
   const { name, image } = useEntryFood()(entry);
@@ -32,22 +32,10 @@ export function EntryHero({ entry }: { entry: FoodEntry }) {
           fallbackImage={image}
           fallbackSize={140}
         />
-        {!photoStorage.hasPhoto(path) && (
-          <Text variant="caption" color="textMuted" className="mt-auto p-4 text-center">
-            {t('detail.photoMissing')}
-          </Text>
-        )}
       </View>
-      <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 p-4">
-        <View className="min-w-[55%] flex-1">
-          <Text variant="heading">{name}</Text>
-          {!areNumbersHidden && (
-            <Text variant="caption" color="textMuted">
-              {t('common:estimateLabel')}
-            </Text>
-          )}
-        </View>
-        {!areNumbersHidden && <SugarFigure sugarGrams={entry.sugarGrams} variant="display" />}
+      <View className="gap-2 p-4">
+        <SugarHeading title={name} sugarGrams={areNumbersHidden ? null : entry.sugarGrams} />
+        {!photoStorage.hasPhoto(path) && <Notice text={t('detail.photoMissing')} />}
       </View>
     </Card>
   );
