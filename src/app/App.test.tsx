@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
+// NativeWind ignores `className` in tests without this import. It slows rendering, so only this file has it.
+import 'react-native-css-interop/dist/runtime/components';
 import { createFakeServices } from '../../dev/createFakeServices';
 import { FAULTS } from '../../dev/faultFlags';
 import { buildFoodEntry } from '../../dev/scenarios/recordBuilders';
 import { seedScenario } from '../../dev/scenarios/seedScenario';
 import { completeLogFood } from '../../tests/support/logFood';
 import { advanceClock, pressControl, renderApp, resumeApp } from '../../tests/support/renderApp';
+import { COLORS } from '../shared/theme/tokens';
 
 async function launchWithFault(faultName: keyof typeof FAULTS) {
   const services = createFakeServices();
@@ -79,6 +82,16 @@ test('offers Check in beside the confirmation of a save', async () => {
   expect(screen.getAllByRole('button', { name: 'Check in' })).toHaveLength(2);
 });
 
+test('dismisses the confirmation when another screen opens', async () => {
+  await renderApp({ scenario: { entries: [buildFoodEntry()] } });
+  await pressControl('Log food');
+  await completeLogFood();
+
+  await pressControl('Log food');
+
+  expect(screen.queryByText('Saved to your diary')).toBeNull();
+});
+
 test('checks in from the centre button', async () => {
   await renderApp();
 
@@ -86,4 +99,15 @@ test('checks in from the centre button', async () => {
   await pressControl(/^Check in, /);
 
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+});
+
+test.each(['light', 'dark'] as const)('resolves classes to native styles in the %s theme', async (theme) => {
+  await renderApp({ scenario: { settings: { theme } } });
+
+  await pressControl('Settings');
+
+  expect(screen.getByRole('button', { name: 'Back' })).toHaveStyle({
+    height: 44,
+    backgroundColor: COLORS[theme].surface,
+  });
 });

@@ -138,8 +138,7 @@ describe.each(DIARY_OPERATIONS)('$name, when it reports a failure', (operation) 
     }));
 });
 
-// Known defect: `beginDataDeletion` leaves its marker stored when the write rejects after taking effect.
-test.failing('Delete all data deletes nothing at the next launch after reporting a failure', async () => {
+test('Delete all data deletes nothing at the next launch after reporting a failure', async () => {
   const app = await launchSeededProcess();
   failAfterWrite(app.services, 0);
 

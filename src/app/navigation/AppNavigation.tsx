@@ -3,10 +3,13 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
+import { useAppDispatch } from '../../shared/hooks/storeHooks';
 import { useIsRtl } from '../../shared/hooks/useIsRtl';
 import { useServices } from '../../shared/hooks/useServices';
+import { dismissMessage } from '../../shared/messages/messageSlice';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
 import type { StackRoutes } from './routes';
@@ -15,6 +18,8 @@ export function AppNavigation() {
   const { reminderScheduler } = useServices();
   const { colorScheme, colors } = useTheme();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const dispatch = useAppDispatch();
+  const routeCountRef = useRef(1);
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
 
   useEffect(
@@ -26,8 +31,16 @@ export function AppNavigation() {
     [navigationRef, reminderScheduler],
   );
 
+  // A message about the last action would mislead on a newly opened screen. Going back keeps it.
+  function dismissMessageOnPush(state: NavigationState | undefined) {
+    const routeCount = state?.routes.length ?? 0;
+    if (routeCount > routeCountRef.current) dispatch(dismissMessage());
+    routeCountRef.current = routeCount;
+  }
+
   return (
     <NavigationContainer
+      onStateChange={dismissMessageOnPush}
       ref={navigationRef}
       direction={useIsRtl() ? 'rtl' : 'ltr'}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}

@@ -22,10 +22,16 @@ async function deleteFiles(photoStorage: PhotoStorage): Promise<void> {
 /** Commits to deleting all data and stops this store. The caller relaunches, which runs `finishDataDeletion`. */
 export function beginDataDeletion(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { storage, photoStorage, persistence }) => {
-    await writeOrFreeSpace(
-      () => storage.setItem(MARKER_KEY, encodeValue(markerFormat, true)),
-      () => deleteFiles(photoStorage),
-    );
+    try {
+      await writeOrFreeSpace(
+        () => storage.setItem(MARKER_KEY, encodeValue(markerFormat, true)),
+        () => deleteFiles(photoStorage),
+      );
+    } catch (error) {
+      // A rejected write can still take effect, and the next launch would then delete newer records too.
+      await storage.removeItem(MARKER_KEY);
+      throw error;
+    }
     await persistence.stop();
   };
 }

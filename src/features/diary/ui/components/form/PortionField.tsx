@@ -36,9 +36,9 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
   const isCompact = useIsCompact();
 
   const selectedLabelKey = portion?.kind === 'preset' ? portion.labelKey : null;
-  const presets = (food?.portionPresets ?? []).filter(
-    ({ labelKey }) => usesOunces || !labelKey.endsWith('FlOz') || labelKey === selectedLabelKey,
-  );
+  const presets = (food?.portionPresets ?? [])
+    .filter(({ labelKey }) => usesOunces || !labelKey.endsWith('FlOz') || labelKey === selectedLabelKey)
+    .sort((first, second) => first.grams - second.grams);
   const selectedPreset = presets.find(({ labelKey }) => labelKey === selectedLabelKey);
   const regularBasis = presets.length + 1 > MAX_TILES_PER_ROW ? 'basis-[30%]' : 'basis-[20%]';
 
