@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '../../../../app/navigation/routes';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
@@ -67,35 +68,37 @@ export function FoodPickerScreen({ navigation }: ScreenProps<'FoodPicker'>) {
         <SearchField text={searchText} onChange={setSearchText} />
         {query === '' && <GroupFilter groupId={groupId} onChange={setGroupId} />}
       </View>
-      <FlashList
-        // Each mode starts at its top.
-        key={query === '' ? groupId : 'search'}
-        data={rows}
-        keyExtractor={(row) => `${row.section}:${row.kind === 'food' ? row.food.id : ''}`}
-        getItemType={(row) => row.kind}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          hasNoMatch ? (
-            <View className="gap-1 px-5 pt-3">
-              <Text role="heading" variant="heading">
-                {t('picker.noMatch', { query })}
-              </Text>
-              <Text color="textMuted" className="mb-2">
-                {t('picker.noMatchHint')}
-              </Text>
-              {addButton}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <FlashList
+          // Each mode starts at its top.
+          key={query === '' ? groupId : 'search'}
+          data={rows}
+          keyExtractor={(row) => `${row.section}:${row.kind === 'food' ? row.food.id : ''}`}
+          getItemType={(row) => row.kind}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListHeaderComponent={
+            hasNoMatch ? (
+              <View className="gap-1 px-5 pt-3">
+                <Text role="heading" variant="heading">
+                  {t('picker.noMatch', { query })}
+                </Text>
+                <Text color="textMuted" className="mb-2">
+                  {t('picker.noMatchHint')}
+                </Text>
+                {addButton}
+              </View>
+            ) : null
+          }
+          ListFooterComponent={
+            <View className="px-5 pt-3" style={{ paddingBottom: bottomPadding }}>
+              {!hasNoMatch && addButton}
             </View>
-          ) : null
-        }
-        ListFooterComponent={
-          <View className="px-5 pt-3" style={{ paddingBottom: bottomPadding }}>
-            {!hasNoMatch && addButton}
-          </View>
-        }
-      />
+          }
+        />
+      </KeyboardAvoidingView>
     </View>
   );
 }
