@@ -1,7 +1,8 @@
 import { flushAsyncWork, launchStore } from '../../../../tests/support/launchStore';
 import { enterForeground } from '../../../app/store/enterForeground';
+import { decodeValue } from '../../../shared/storage/storedFormat';
 import { selectCheckInCount, selectStreak } from './streakSelectors';
-import { recordCheckIn, selectCheckIns } from './streakSlice';
+import { recordCheckIn, selectCheckIns, streakFormat } from './streakSlice';
 
 test('keeps the first of two check-ins on one day', async () => {
   const { store } = await launchStore();
@@ -39,4 +40,17 @@ test.each([
 
   expect(selectStreak(store.getState())).toBe(expectedCount);
   expect(selectCheckInCount(store.getState())).toBe(expectedCount);
+});
+
+test.each(
+  [
+    null,
+    [],
+    'text',
+    { '2027-13-01': '2027-01-13T08:00:00.000Z' },
+    { '2027-01-13': '2027-01-13' },
+    { '2027-01-13': ['2027-01-13T08:00:00.000Z'] },
+  ].map((checkIns) => ({ checkIns })),
+)('refuses the stored check-ins $checkIns', (data) => {
+  expect(() => decodeValue(streakFormat, JSON.stringify({ version: 1, data }))).toThrow('Invalid type');
 });

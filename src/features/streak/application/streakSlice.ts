@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { localDateSchema, timestampSchema } from '../../../shared/date/dateSchemas';
+import { localDateSchema, TIMESTAMP_REGEX, timestampSchema } from '../../../shared/date/dateSchemas';
 import { toLocalDate } from '../../../shared/date/localDate';
 import { mergeEarliest } from '../../../shared/records/mergeEarliest';
 
@@ -8,7 +8,18 @@ import { mergeEarliest } from '../../../shared/records/mergeEarliest';
 export const checkInsSchema = v.record(localDateSchema, timestampSchema);
 export type CheckIns = v.InferOutput<typeof checkInsSchema>;
 
-export const streakFormat = { schema: v.object({ checkIns: checkInsSchema }) };
+/** The rules of `checkInsSchema` without its allocations, which took half of a launch with ten years of check-ins. */
+function isCheckIns(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
+  return (
+    Object.keys(value).every((localDate) => v.ISO_DATE_REGEX.test(localDate)) &&
+    Object.values(value).every(
+      (createdAt) => typeof createdAt === 'string' && TIMESTAMP_REGEX.test(createdAt),
+    )
+  );
+}
+
+export const streakFormat = { schema: v.object({ checkIns: v.custom<CheckIns>(isCheckIns) }) };
 
 const initialState: { checkIns: CheckIns } = { checkIns: {} };
 
