@@ -41,3 +41,8 @@ export function getIndexedCandidate(candidate: SearchCandidate): IndexedCandidat
   }
   return indexed;
 }
+
+/** Indexes `candidates` ahead of the first search. Indexing the catalogue takes longer than several searches. */
+export function buildSearchIndex(candidates: readonly SearchCandidate[]): void {
+  for (const candidate of candidates) getIndexedCandidate(candidate);
+}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
 import { Button, Text, TopBar } from '../../../../shared/ui';
 import { FOOD_GROUP_IDS } from '../../../catalog/domain/categories';
 import type { FoodGroupId } from '../../../catalog/domain/foodCategory';
+import { buildSearchIndex } from '../../../catalog/domain/searchIndex';
 import { FoodRow } from '../../../catalog/ui/components/FoodRow';
 import { selectLatestFoods, selectPickableFoods } from '../../application/recentFoodSelectors';
 import { listBrowseRows, listSearchRows, type PickerRow } from '../../domain/pickerRows';
@@ -27,6 +28,8 @@ export function FoodPickerScreen({ navigation }: ScreenProps<'FoodPicker'>) {
   const [searchText, setSearchText] = useState('');
   const [groupId, setGroupId] = useState<FoodGroupId | null>(null);
   const query = useDeferredValue(searchText.trim());
+
+  useEffect(() => buildSearchIndex(foods), [foods]);
 
   const rows = useMemo(() => {
     if (query !== '') return listSearchRows(foods, query);
