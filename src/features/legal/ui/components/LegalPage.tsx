@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { IllustrationTile, Screen, Text } from '../../../../shared/ui';
 
 interface LegalPageProps {
@@ -11,11 +12,12 @@ interface LegalPageProps {
 }
 
 export function LegalPage({ title, image, summary, children }: LegalPageProps) {
+  const isCompact = useIsCompact();
   return (
     <Screen title={title}>
-      <View className="items-center gap-3 rounded-card bg-accentSurface p-5">
-        <IllustrationTile source={image} size={72} tint="surface" isRound />
-        <Text weight="medium" className="text-center">
+      <View className="items-center gap-3 rounded-card bg-accentSurface px-4 py-5">
+        {!isCompact && <IllustrationTile source={image} size={72} tint="surface" isRound />}
+        <Text weight="medium" className={`self-stretch ${isCompact ? '' : 'text-center'}`}>
           {summary}
         </Text>
       </View>

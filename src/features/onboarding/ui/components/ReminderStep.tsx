@@ -3,12 +3,12 @@ import spoon from '@lobehub/fluent-emoji-3d/assets/1f944.webp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { IllustrationTile, Text } from '../../../../shared/ui';
 import { selectReminderTime } from '../../../reminders/application/planReminders';
 import { DEFAULT_REMINDER_TIME } from '../../../reminders/domain/reminderDates';
 import { ReminderRows } from '../../../reminders/ui/components/ReminderRows';
+import { useHasRoomForArtwork } from '../useHasRoomForArtwork';
 import { StepLayout } from './StepLayout';
 
 /** Shows what the lock screen will say. */
@@ -38,10 +38,10 @@ function ReminderPreview() {
 
 export function ReminderStep() {
   const { t } = useTranslation('onboarding');
-  const isCompact = useIsCompact();
+  const hasRoomForArtwork = useHasRoomForArtwork();
   return (
     <StepLayout image={bell} title={t('reminder.title')} body={t('reminder.body')}>
-      {!isCompact && <ReminderPreview />}
+      {hasRoomForArtwork && <ReminderPreview />}
       <View className="rounded-card border border-border px-4 py-1">
         <ReminderRows />
       </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { IllustrationTile, Text } from '../../../../shared/ui';
+import { useHasRoomForArtwork } from '../useHasRoomForArtwork';
 
 interface StepLayoutProps {
   image: number;
@@ -12,17 +12,21 @@ interface StepLayoutProps {
 }
 
 export function StepLayout({ image, title, body, children }: StepLayoutProps) {
-  const isCompact = useIsCompact();
+  const hasRoomForArtwork = useHasRoomForArtwork();
   useAnnouncement(title);
   return (
     <View className="gap-5 px-5 pb-3 pt-6">
       <View className="items-center gap-1">
-        {!isCompact && <IllustrationTile source={image} size={96} tint="accentSurface" isRound />}
-        <Text role="heading" variant="title" className={isCompact ? 'text-center' : 'mt-3 text-center'}>
+        {hasRoomForArtwork && <IllustrationTile source={image} size={96} tint="accentSurface" isRound />}
+        <Text
+          role="heading"
+          variant="title"
+          className={`self-stretch text-center ${hasRoomForArtwork ? 'mt-3' : ''}`}
+        >
           {title}
         </Text>
         {body && (
-          <Text color="textMuted" className="text-center">
+          <Text color="textMuted" className="self-stretch text-center">
             {body}
           </Text>
         )}

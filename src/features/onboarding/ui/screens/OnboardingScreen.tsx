@@ -6,6 +6,7 @@ import { BackHandler, ScrollView, View } from 'react-native';
 import { useAppDispatch } from '../../../../shared/hooks/storeHooks';
 import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
 import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Button, Icon, Touchable } from '../../../../shared/ui';
 import { updateSettings } from '../../../preferences/application/preferencesSlice';
 import { IntroductionStep } from '../components/IntroductionStep';
@@ -21,6 +22,7 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
+  const isCompact = useIsCompact();
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex];
   const isFirstStep = stepIndex === 0;
@@ -42,21 +44,27 @@ export function OnboardingScreen() {
     else setStepIndex(stepIndex + 1);
   }
 
+  // With large text it scrolls with the step, because a footer of two buttons would cover the languages.
+  const restoreButton = isFirstStep && (
+    <Button
+      variant="plain"
+      size="small"
+      label={t('restore')}
+      onPress={() => navigation.navigate('Restore')}
+    />
+  );
+
   return (
     <View className="flex-1 bg-surface">
       <StepHeader stepNumber={stepIndex + 1} stepCount={STEPS.length} />
       <View className="-mt-8 flex-1 overflow-hidden rounded-t-sheet bg-surface">
         {/* The key resets the scroll offset for each step. */}
-        <ScrollView key={stepIndex}>{Step && <Step />}</ScrollView>
+        <ScrollView key={stepIndex}>
+          {Step && <Step />}
+          {isCompact && restoreButton}
+        </ScrollView>
         <View className="gap-1 px-5 pt-2" style={{ paddingBottom: bottomPadding }}>
-          {isFirstStep && (
-            <Button
-              variant="plain"
-              size="small"
-              label={t('restore')}
-              onPress={() => navigation.navigate('Restore')}
-            />
-          )}
+          {!isCompact && restoreButton}
           <View className="flex-row gap-3">
             {!isFirstStep && (
               <Touchable

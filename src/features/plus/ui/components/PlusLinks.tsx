@@ -6,6 +6,8 @@ import { Spinner, Text, Touchable } from '../../../../shared/ui';
 import { selectHasPlus } from '../../application/plusSelectors';
 import type { BillingActions } from '../useBillingActions';
 
+const LINK_ROW_CLASS = 'max-w-full flex-row flex-wrap justify-center gap-x-4';
+
 function Link({ label, isBusy = false, onPress }: { label: string; isBusy?: boolean; onPress: () => void }) {
   return (
     <Touchable
@@ -37,13 +39,18 @@ export function PlusLinks({ actions }: { actions: BillingActions }) {
       <Text variant="caption" color="textMuted" className="text-center">
         {t('optional')}
       </Text>
-      <View className="flex-row flex-wrap justify-center gap-x-4">
-        <Link label={t('restore')} isBusy={actions.runningAction === 'restore'} onPress={actions.restore} />
-        {!hasPlus && (
-          <Link label={t('manage')} isBusy={actions.runningAction === 'manage'} onPress={actions.manage} />
-        )}
-        <Link label={t('terms')} onPress={() => navigation.navigate('Terms')} />
-        <Link label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
+      {/* The links wrap in pairs, so that the last one is never alone on a line. */}
+      <View className={LINK_ROW_CLASS}>
+        <View className={LINK_ROW_CLASS}>
+          <Link label={t('restore')} isBusy={actions.runningAction === 'restore'} onPress={actions.restore} />
+          {!hasPlus && (
+            <Link label={t('manage')} isBusy={actions.runningAction === 'manage'} onPress={actions.manage} />
+          )}
+        </View>
+        <View className={LINK_ROW_CLASS}>
+          <Link label={t('terms')} onPress={() => navigation.navigate('Terms')} />
+          <Link label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
+        </View>
       </View>
     </View>
   );

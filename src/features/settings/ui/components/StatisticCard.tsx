@@ -21,9 +21,11 @@ export function StatisticCard({ image, tint, label, value }: StatisticCardProps)
       aria-label={`${label}, ${value ?? t('loading')}`}
       className={`p-4 ${isCompact ? 'w-full' : 'grow basis-2/5'}`}
     >
-      <IllustrationTile source={image} size={44} tint={tint} />
-      <View className="mt-2 min-h-9 items-start justify-center">
-        {value === null ? <Spinner /> : <Text variant="title">{value}</Text>}
+      <View className={isCompact ? 'mb-1 flex-row items-center gap-3' : 'gap-2'}>
+        <IllustrationTile source={image} size={44} tint={tint} />
+        <View className="min-h-9 shrink items-start justify-center">
+          {value === null ? <Spinner /> : <Text variant="title">{value}</Text>}
+        </View>
       </View>
       <Text variant="caption" color="textMuted">
         {label}
