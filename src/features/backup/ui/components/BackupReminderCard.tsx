@@ -39,17 +39,12 @@ export function BackupReminderCard() {
 
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-start gap-3">
-        {!isCompact && <IllustrationTile source={packageImage} tint="accentSurface" />}
-        <View className="flex-1">
-          <Text role="heading" weight="semibold">
-            {t('reminder.title')}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t('reminder.body')}
-          </Text>
-        </View>
-        <View className="-me-2 -mt-2">
+      <View className="flex-row items-center gap-3">
+        {!isCompact && <IllustrationTile source={packageImage} size={44} tint="accentSurface" />}
+        <Text role="heading" weight="semibold" className="flex-1">
+          {t('reminder.title')}
+        </Text>
+        <View className="-mx-2 self-start">
           <IconButton
             variant="plain"
             icon={X}
@@ -58,6 +53,9 @@ export function BackupReminderCard() {
           />
         </View>
       </View>
+      <Text variant="caption" color="textMuted">
+        {t('reminder.body')}
+      </Text>
       <Button variant="soft" size="small" label={t('backUp')} onPress={() => navigation.navigate('Backup')} />
     </Card>
   );

@@ -1,8 +1,10 @@
 import partyImage from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
 import directoryImage from '@lobehub/fluent-emoji-3d/assets/1f4c2.webp';
 import packageImage from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
+import Folder from 'lucide-react-native/icons/folder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
@@ -14,6 +16,7 @@ import {
   ActionCard,
   Button,
   Card,
+  Icon,
   Notice,
   playHaptic,
   Screen,
@@ -77,8 +80,15 @@ export function BackupScreen() {
         <StatusView
           image={result.manifest.skippedMonthKeys.length > 0 ? packageImage : partyImage}
           title={t('exported')}
-          body={t('exportedBody', { name: result.directoryName })}
-        />
+          body={t('exportedBody')}
+        >
+          <View className="flex-row items-center justify-center gap-2">
+            <Icon icon={Folder} size={18} color="textMuted" />
+            <Text selectable variant="caption" weight="medium" className="shrink">
+              {result.directoryName}
+            </Text>
+          </View>
+        </StatusView>
         <BackupGaps summary={result} />
         <BackupContents summary={result} />
       </Screen>
