@@ -29,14 +29,14 @@ function SingleBadge({ badge }: { badge: Badge }) {
 
 function SeveralBadges({ badges }: { badges: readonly Badge[] }) {
   return (
-    <View className="gap-2 pb-2">
+    <View className="gap-2">
       <View className="items-center py-12">
         <Confetti />
         <Illustration source={partyPopper} size={96} />
       </View>
       {badges.map((badge) => (
-        <View key={badge.id} className="flex-row items-center gap-3 rounded-card bg-surfaceInset p-2.5">
-          <Medallion badge={badge} size={64} />
+        <View key={badge.id} className="flex-row items-center gap-3 rounded-card bg-surfaceInset px-3 py-2">
+          <Medallion badge={badge} size={48} />
           <BadgeCaption badge={badge} isInRow />
         </View>
       ))}

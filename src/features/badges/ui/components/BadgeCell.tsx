@@ -10,16 +10,18 @@ import type { BadgeStatus } from '../useBadgeStatuses';
 import { useBadgeText } from '../useBadgeText';
 import { Medallion } from './Medallion';
 
+/** Just under each fraction, so that rounding cannot wrap the last cell of a row. */
+const WIDTH_CLASSES = { 1: 'w-full', 2: 'w-[49.9%]', 3: 'w-[33.3%]' };
+
 const LAYOUTS = {
   column: {
-    // Just under a third, so that rounding cannot wrap the third cell.
-    cellClass: 'w-[33.3%] items-center gap-1.5 px-1',
+    cellClass: 'items-center gap-1.5',
     boxClass: 'self-stretch',
     textClass: 'text-center',
     detailVariant: 'micro',
   },
   row: {
-    cellClass: 'w-full flex-row items-center gap-3 px-4',
+    cellClass: 'flex-row items-center gap-3',
     boxClass: 'flex-1',
     textClass: '',
     detailVariant: 'caption',
@@ -28,8 +30,8 @@ const LAYOUTS = {
 
 interface BadgeCellProps {
   status: BadgeStatus;
-  /** A badge that has a line of the grid to itself puts its text beside the medallion. */
-  isAlone: boolean;
+  /** The column count of the cell's grid row. With 1, the text is beside the medallion. */
+  columnCount: keyof typeof WIDTH_CLASSES;
   onPress: () => void;
 }
 
@@ -37,14 +39,17 @@ function isSameYear(first: LocalDate, second: LocalDate): boolean {
   return first.startsWith(second.slice(0, 'YYYY'.length));
 }
 
-export function BadgeCell({ status, isAlone, onPress }: BadgeCellProps) {
+export function BadgeCell({ status, columnCount, onPress }: BadgeCellProps) {
   const { badge, earnedDate, progress } = status;
   const { t } = useTranslation('badges');
   const { formatDate } = useLocalization();
   const currentDate = useAppSelector(selectCurrentLocalDate);
   const { name, criterionText } = useBadgeText(badge);
   const isCompact = useIsCompact();
-  const { cellClass, boxClass, textClass, detailVariant } = LAYOUTS[isCompact || isAlone ? 'row' : 'column'];
+  const { cellClass, boxClass, textClass, detailVariant } = LAYOUTS[columnCount === 1 ? 'row' : 'column'];
+
+  // The inset aligns a single cell's medallion with the first column above it.
+  const isInset = columnCount === 1 && !isCompact;
 
   const dateText =
     earnedDate &&
@@ -58,10 +63,10 @@ export function BadgeCell({ status, isAlone, onPress }: BadgeCellProps) {
   return (
     <Touchable
       label={[name, criterionText, ...statusLabels].filter(Boolean).join(', ')}
-      className={cellClass}
+      className={`${WIDTH_CLASSES[columnCount]} ${cellClass} ${isInset ? 'px-4' : 'px-1'}`}
       onPress={onPress}
     >
-      <Medallion badge={badge} size={isCompact ? 56 : 80} isLocked={earnedDate === null} />
+      <Medallion badge={badge} size={isCompact ? 48 : 80} isLocked={earnedDate === null} />
       <View className={boxClass}>
         <Text variant="caption" weight="semibold" className={textClass}>
           {name}

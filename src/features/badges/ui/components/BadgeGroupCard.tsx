@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Card, Text } from '../../../../shared/ui';
 import type { BadgeGroup } from '../../domain/badges';
 import type { BadgeStatus } from '../useBadgeStatuses';
 import { BadgeCell } from './BadgeCell';
 
-const COLUMN_COUNT = 3;
+function useColumnCount() {
+  const hasNarrowColumns = useHasNarrowColumns();
+  if (useIsCompact()) return 1;
+  return hasNarrowColumns ? 2 : 3;
+}
 
 interface BadgeGroupCardProps {
   group: BadgeGroup;
@@ -15,6 +21,7 @@ interface BadgeGroupCardProps {
 
 export function BadgeGroupCard({ group, statuses, onSelect }: BadgeGroupCardProps) {
   const { t } = useTranslation('badges');
+  const columnCount = useColumnCount();
   const earnedCount = statuses.filter((status) => status.earnedDate !== null).length;
   return (
     <Card className="gap-3 px-2 py-4">
@@ -31,7 +38,7 @@ export function BadgeGroupCard({ group, statuses, onSelect }: BadgeGroupCardProp
           <BadgeCell
             key={status.badge.id}
             status={status}
-            isAlone={index === statuses.length - 1 && index % COLUMN_COUNT === 0}
+            columnCount={index === statuses.length - 1 && index % columnCount === 0 ? 1 : columnCount}
             onPress={() => onSelect(status.badge.id)}
           />
         ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
 import { useIsRtl } from '../../../../shared/hooks/useIsRtl';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { useTheme } from '../../../../shared/theme/ThemeProvider';
@@ -51,6 +52,7 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps) {
   const { t } = useTranslation('cravings');
   const { formatNumber } = useLocalization();
   const isRtl = useIsRtl();
+  const isStacked = useHasNarrowColumns();
   const [width, setWidth] = useState(0);
   const valueText = t('intensity.value', { value, level: t(`intensity.levels.${value}`) });
 
@@ -79,8 +81,14 @@ export function IntensitySlider({ value, onChange }: IntensitySliderProps) {
   );
 
   return (
-    <Card className="mt-1 px-4 pb-3 pt-4">
-      <View aria-hidden className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+    <Card className="mt-1 px-4 pb-3 pt-2">
+      {/* The height must not depend on the length of `valueText`, or the track would move during a drag. */}
+      <View
+        aria-hidden
+        className={
+          isStacked ? 'items-start gap-1 pt-2' : 'min-h-11 flex-row items-center justify-between gap-3'
+        }
+      >
         <Text weight="semibold" className="shrink">
           {t('intensity.title')}
         </Text>

@@ -26,7 +26,12 @@ export function PlayerLayout({ title, subtitle, action, footer, scrollKey, child
         </Text>
       )}
       {subtitle && (
-        <Text variant="caption" color="onDarkMuted" className="text-center">
+        <Text
+          variant={isCompact ? 'navigation' : 'caption'}
+          weight="regular"
+          color="onDarkMuted"
+          className="text-center"
+        >
           {subtitle}
         </Text>
       )}
@@ -36,7 +41,9 @@ export function PlayerLayout({ title, subtitle, action, footer, scrollKey, child
     <View className="flex-1">
       <TopBar variant="onDark" exitKind="close" title={heading} action={action} />
       <ScrollView key={scrollKey} contentContainerStyle={{ flexGrow: 1 }}>
-        <View className="grow items-center justify-center gap-6 px-6 py-2">{children}</View>
+        <View className={`grow items-center justify-center px-5 ${isCompact ? '' : 'gap-6 py-2'}`}>
+          {children}
+        </View>
       </ScrollView>
       <View className="flex-row items-center gap-3 px-5 pt-3" style={{ paddingBottom: bottomPadding }}>
         {footer}

@@ -31,7 +31,7 @@ export function StreakCard() {
     <Card className="gap-3 p-4">
       <View className={isCompact ? 'gap-3' : 'flex-row flex-wrap items-center gap-2'}>
         <View accessible className={`flex-row items-center gap-2 ${isCompact ? '' : 'grow-[100] basis-44'}`}>
-          <Illustration source={streak === 0 ? seedling : fire} size={44} />
+          {!isCompact && <Illustration source={streak === 0 ? seedling : fire} size={44} />}
           <View className="flex-1">
             <Text variant="heading">{streak === 0 ? t('start') : t('length', { count: streak })}</Text>
             <Text variant="caption" color="textMuted">
