@@ -70,6 +70,14 @@ test('the header and the days agree after paging 20 times without a pause', asyn
   expect(getButton('Sunday, August 23, No entries')).toBeVisible();
 });
 
+test('a Japanese date range in another year starts with the year', async () => {
+  await renderApp({ scenario: { settings: { language: 'ja' } } });
+  await pressControl('カレンダー', 'tab');
+  for (let step = 0; step < 3; step++) await pressControl('前の週');
+
+  expect(screen.getByText('2026年12月20日〜12月26日')).toBeVisible();
+});
+
 test('the date picker reaches a distant week, and one press returns to today', async () => {
   await openCalendar({ scenario: { entries: buildEntries(['2017-03-08']) } });
   await pressControl(/Go to a date/);

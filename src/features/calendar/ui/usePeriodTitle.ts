@@ -14,9 +14,13 @@ export function usePeriodTitle(kind: PeriodKind): (period: Period) => string {
   return ({ firstDate, lastDate }) => {
     if (kind === 'month') return formatDate(firstDate, 'monthYear');
     const isCurrentYear = isSameYear(toDate(lastDate), toDate(currentDate));
-    return t('dateRange', {
-      start: formatDate(firstDate, 'shortMonthDay'),
-      end: formatDate(lastDate, isCurrentYear ? 'shortMonthDay' : 'shortMonthDayYear'),
-    });
+    const start = formatDate(firstDate, 'shortMonthDay');
+    const end = formatDate(lastDate, 'shortMonthDay');
+    if (isCurrentYear) return t('dateRange', { start, end });
+
+    // Chinese, Japanese and Korean dates begin with the year, so it belongs to the start of the range.
+    const startWithYear = formatDate(firstDate, 'shortMonthDayYear');
+    if (startWithYear.endsWith(start)) return t('dateRange', { start: startWithYear, end });
+    return t('dateRange', { start, end: formatDate(lastDate, 'shortMonthDayYear') });
   };
 }

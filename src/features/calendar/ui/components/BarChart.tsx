@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Card, Illustration, Text } from '../../../../shared/ui';
@@ -23,7 +22,6 @@ interface BarChartProps {
 }
 
 export function BarChart({ title, summary, rows }: BarChartProps) {
-  const { t } = useTranslation();
   const isCompact = useIsCompact();
   const maxValue = Math.max(...rows.map((row) => row.value));
   return (
@@ -46,14 +44,14 @@ export function BarChart({ title, summary, rows }: BarChartProps) {
           {row.image !== undefined && !isCompact && <Illustration source={row.image} size={30} />}
           <View className="flex-1 gap-1">
             <View className="flex-row items-end justify-between gap-3">
-              <Text variant="caption" className="shrink">
-                {row.name}
+              <View className="flex-1">
+                <Text variant="caption">{row.name}</Text>
                 {row.detail && (
                   <Text variant="caption" color="textMuted">
-                    {t('separator') + row.detail}
+                    {row.detail}
                   </Text>
                 )}
-              </Text>
+              </View>
               <Text variant="caption" weight="semibold" className="shrink-0">
                 {row.valueText}
               </Text>

@@ -23,20 +23,20 @@ export function MonthCell({ day }: { day: DiaryDay }) {
             {dayNumber}
           </Text>
         </View>
-        {cravingText && !latestEntry && (
+        {cravingText && (
           <View className="absolute bottom-0.5 end-0.5">
-            <CravingMark size={26} />
+            <CravingMark size={latestEntry ? 14 : 24} />
           </View>
         )}
+        {isUpcoming && <View className="absolute inset-0 rounded-xl border border-border" />}
         {isToday && <View className="absolute inset-0 rounded-xl border-2 border-accent" />}
       </View>
-      <View className="min-h-5 flex-row flex-wrap items-center justify-center gap-x-0.5">
+      <View className="min-h-5 flex-row items-center justify-center">
         {sugarText && (
           <Text variant="micro" numberOfLines={1} adjustsFontSizeToFit className="shrink">
             {sugarText}
           </Text>
         )}
-        {cravingText && latestEntry && <CravingMark size={13} />}
       </View>
     </DayButton>
   );

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { toDate, toLocalDate } from '../../../../shared/date/localDate';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
 import { useServices } from '../../../../shared/hooks/useServices';
 import { Icon, IconButton, Text, Touchable } from '../../../../shared/ui';
 import type { PeriodKind } from '../../domain/period';
@@ -20,11 +20,11 @@ const MAX_TITLE_SCALE = 1.4;
 
 function TodayButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation(['calendar', 'common']);
-  const isCompact = useIsCompact();
+  const isIconOnly = useHasNarrowColumns();
   return (
     <Touchable label={t('goToToday')} onPress={onPress} className="min-w-11 justify-center">
       <View className="items-center rounded-full bg-white/20 px-3 py-1.5">
-        {isCompact ? (
+        {isIconOnly ? (
           <Icon icon={CalendarCheck} size={20} color="onHeader" />
         ) : (
           <Text variant="caption" weight="medium" color="onHeader">

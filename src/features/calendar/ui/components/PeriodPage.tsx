@@ -32,7 +32,7 @@ export const PeriodPage = memo(function PeriodPage({ kind, periodIndex }: Period
     <ScrollView showsVerticalScrollIndicator={false}>
       <View className="gap-3 px-5 pb-8 pt-4">
         {status === 'loading' && (
-          <Card className="h-96 justify-center">
+          <Card className="h-56 justify-center">
             <Spinner />
           </Card>
         )}
