@@ -17,6 +17,7 @@ defineScreenshots('log food', { scenario: 'sample' }, async ({ t, page, press, c
   await press(t('actions.logFood'));
   await capture('log-camera');
   await press(t('diary:camera.takePhoto'));
+  await page.getByText(t('diary:form.pickFood')).waitFor();
   await capture('log-form-empty');
   await press(t('diary:form.search'));
   await capture('log-picker');

@@ -6,9 +6,14 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TONES = {
-  inset: { trackClass: 'bg-border', segmentClass: 'grow', color: 'text' },
+  inset: {
+    trackClass: 'bg-border',
+    selectedClass: 'border border-accent bg-surface',
+    segmentClass: 'grow',
+    color: 'text',
+  },
   // Yoga widens a row with growing children to all available width, which would wrap it below the title.
-  onHeader: { trackClass: 'bg-white/20', segmentClass: '', color: 'onHeader' },
+  onHeader: { trackClass: 'bg-white/20', selectedClass: 'bg-surface', segmentClass: '', color: 'onHeader' },
 } as const;
 
 interface Segment<Value> {
@@ -46,7 +51,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             }}
           >
             <View
-              className={`grow flex-row items-center justify-center gap-1.5 rounded-button px-4 py-1 ${isSelected ? 'bg-surface' : ''}`}
+              className={`grow flex-row items-center justify-center gap-1.5 rounded-button px-4 py-1 ${isSelected ? tone.selectedClass : ''}`}
             >
               <Text variant="caption" weight="medium" color={color} className="shrink text-center">
                 {label}

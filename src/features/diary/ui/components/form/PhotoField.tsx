@@ -46,7 +46,7 @@ export const PhotoField = memo(function PhotoField({
   );
 
   return (
-    <View className="min-h-44 justify-end overflow-hidden rounded-card bg-accentSurface p-2.5 pt-28">
+    <View className="min-h-48 justify-between gap-16 overflow-hidden rounded-card bg-accentSurface p-2.5">
       <Photo
         uri={photo.cutoutUri ?? photo.photoUri}
         isUncropped={hasCutout}
@@ -54,28 +54,26 @@ export const PhotoField = memo(function PhotoField({
         fallbackImage={getFoodImage(imageKey)}
         fallbackSize={96}
       />
-      <View className="flex-row flex-wrap gap-2">
-        {(hasCutout || (backgroundRemover.isSupported() && !hasRemovalFailed)) && (
-          <Button
-            size="small"
-            variant="surface"
-            icon={hasCutout ? Undo2 : Scissors}
-            label={t(hasCutout ? 'form.restoreBackground' : 'form.removeBackground')}
-            className="shrink"
-            isBusy={isRemoving}
-            onPress={toggleBackground}
-          />
-        )}
+      <Button
+        size="small"
+        variant="surface"
+        icon={Camera}
+        label={t('form.retake')}
+        className="max-w-full self-end"
+        isDisabled={isRemoving}
+        onPress={onRetake}
+      />
+      {(hasCutout || (backgroundRemover.isSupported() && !hasRemovalFailed)) && (
         <Button
           size="small"
           variant="surface"
-          icon={Camera}
-          label={t('form.retake')}
-          className="ms-auto shrink"
-          isDisabled={isRemoving}
-          onPress={onRetake}
+          icon={hasCutout ? Undo2 : Scissors}
+          label={t(hasCutout ? 'form.restoreBackground' : 'form.removeBackground')}
+          className="max-w-full self-start"
+          isBusy={isRemoving}
+          onPress={toggleBackground}
         />
-      </View>
+      )}
     </View>
   );
 });

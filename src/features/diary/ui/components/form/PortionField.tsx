@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
 import { useIsCompact } from '../../../../../shared/hooks/useIsCompact';
 import { useLocalization } from '../../../../../shared/i18n/LocalizationProvider';
@@ -15,8 +15,15 @@ import { usePortionText } from '../../usePortionText';
 import { CountStepper } from './CountStepper';
 import { TypedPortionField } from './TypedPortionField';
 
-const MAX_TILES_PER_ROW = 4;
+/** On a narrower screen, four tiles in a row would be narrower than their longest words. */
+const MIN_FOUR_COLUMN_WIDTH = 375;
 const EMPTY_TYPED_PORTION = { kind: 'typed', text: '', unit: 'g' } as const;
+
+function getBasisClass(tileCount: number, screenWidth: number, isCompact: boolean): string {
+  if (isCompact) return 'basis-[45%]';
+  if (tileCount !== 4) return 'basis-[30%]';
+  return screenWidth < MIN_FOUR_COLUMN_WIDTH ? 'basis-[45%]' : 'basis-[20%]';
+}
 
 interface PortionFieldProps {
   /** Undefined for an entry whose food is no longer in the catalogue. */
@@ -33,6 +40,7 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
   const { formatGrams } = useLocalization();
   const { formatFullPortion } = usePortionText();
   const { usesOunces } = useAppSelector(selectDeviceLocale);
+  const { width } = useWindowDimensions();
   const isCompact = useIsCompact();
 
   const selectedLabelKey = portion?.kind === 'preset' ? portion.labelKey : null;
@@ -40,7 +48,7 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
     .filter(({ labelKey }) => usesOunces || !labelKey.endsWith('FlOz') || labelKey === selectedLabelKey)
     .sort((first, second) => first.grams - second.grams);
   const selectedPreset = presets.find(({ labelKey }) => labelKey === selectedLabelKey);
-  const regularBasis = presets.length + 1 > MAX_TILES_PER_ROW ? 'basis-[30%]' : 'basis-[20%]';
+  const basisClass = getBasisClass(presets.length + 1, width, isCompact);
 
   function renderTile(title: string, detail: string, isSelected: boolean, tilePortion: DraftPortion) {
     return (
@@ -48,7 +56,7 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
         key={title}
         label={`${title}, ${detail}`}
         isSelected={isSelected}
-        className={`min-h-14 grow items-center justify-center rounded-chip px-1 py-2 ${isCompact ? 'basis-[45%]' : regularBasis}`}
+        className={`min-h-14 grow items-center justify-center rounded-chip px-1 py-2 ${basisClass}`}
         onSelect={() => isSelected || onChange({ portion: tilePortion })}
       >
         <Text variant="caption" weight="medium" className="text-center">
