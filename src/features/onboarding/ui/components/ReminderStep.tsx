@@ -8,7 +8,7 @@ import { IllustrationTile, Text } from '../../../../shared/ui';
 import { selectReminderTime } from '../../../reminders/application/planReminders';
 import { DEFAULT_REMINDER_TIME } from '../../../reminders/domain/reminderDates';
 import { ReminderRows } from '../../../reminders/ui/components/ReminderRows';
-import { useHasRoomForArtwork } from '../useHasRoomForArtwork';
+import { useIsCondensed } from '../useIsCondensed';
 import { StepLayout } from './StepLayout';
 
 /** Shows what the lock screen will say. */
@@ -38,10 +38,10 @@ function ReminderPreview() {
 
 export function ReminderStep() {
   const { t } = useTranslation('onboarding');
-  const hasRoomForArtwork = useHasRoomForArtwork();
+  const isCondensed = useIsCondensed();
   return (
     <StepLayout image={bell} title={t('reminder.title')} body={t('reminder.body')}>
-      {hasRoomForArtwork && <ReminderPreview />}
+      {!isCondensed && <ReminderPreview />}
       <View className="rounded-card border border-border px-4 py-1">
         <ReminderRows />
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { IllustrationTile, Text } from '../../../../shared/ui';
-import { useHasRoomForArtwork } from '../useHasRoomForArtwork';
+import { useIsCondensed } from '../useIsCondensed';
 
 interface StepLayoutProps {
   image: number;
@@ -12,16 +12,16 @@ interface StepLayoutProps {
 }
 
 export function StepLayout({ image, title, body, children }: StepLayoutProps) {
-  const hasRoomForArtwork = useHasRoomForArtwork();
+  const isCondensed = useIsCondensed();
   useAnnouncement(title);
   return (
     <View className="gap-5 px-5 pb-3 pt-6">
       <View className="items-center gap-1">
-        {hasRoomForArtwork && <IllustrationTile source={image} size={96} tint="accentSurface" isRound />}
+        {!isCondensed && <IllustrationTile source={image} size={96} tint="accentSurface" isRound />}
         <Text
           role="heading"
-          variant="title"
-          className={`self-stretch text-center ${hasRoomForArtwork ? 'mt-3' : ''}`}
+          variant={isCondensed ? 'heading' : 'title'}
+          className={`self-stretch text-center ${isCondensed ? '' : 'mt-3'}`}
         >
           {title}
         </Text>

@@ -6,13 +6,13 @@ import { BackHandler, ScrollView, View } from 'react-native';
 import { useAppDispatch } from '../../../../shared/hooks/storeHooks';
 import { useAppNavigation } from '../../../../shared/hooks/useAppNavigation';
 import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { Button, Icon, Touchable } from '../../../../shared/ui';
 import { updateSettings } from '../../../preferences/application/preferencesSlice';
 import { IntroductionStep } from '../components/IntroductionStep';
 import { LanguageStep } from '../components/LanguageStep';
 import { ReminderStep } from '../components/ReminderStep';
 import { StepHeader } from '../components/StepHeader';
+import { useIsCondensed } from '../useIsCondensed';
 
 /** The language comes first, so the reload after a change of direction returns to the same step. */
 const STEPS = [LanguageStep, IntroductionStep, ReminderStep];
@@ -22,7 +22,7 @@ export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
-  const isCompact = useIsCompact();
+  const isCondensed = useIsCondensed();
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex];
   const isFirstStep = stepIndex === 0;
@@ -44,7 +44,7 @@ export function OnboardingScreen() {
     else setStepIndex(stepIndex + 1);
   }
 
-  // With large text it scrolls with the step, because a footer of two buttons would cover the languages.
+  // When condensed it scrolls with the step, because a footer of two buttons would hide languages.
   const restoreButton = isFirstStep && (
     <Button
       variant="plain"
@@ -61,10 +61,10 @@ export function OnboardingScreen() {
         {/* The key resets the scroll offset for each step. */}
         <ScrollView key={stepIndex}>
           {Step && <Step />}
-          {isCompact && restoreButton}
+          {isCondensed && restoreButton}
         </ScrollView>
         <View className="gap-1 px-5 pt-2" style={{ paddingBottom: bottomPadding }}>
-          {!isCompact && restoreButton}
+          {!isCondensed && restoreButton}
           <View className="flex-row gap-3">
             {!isFirstStep && (
               <Touchable
