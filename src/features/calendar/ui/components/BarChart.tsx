@@ -43,8 +43,8 @@ export function BarChart({ title, summary, rows }: BarChartProps) {
         >
           {row.image !== undefined && !isCompact && <Illustration source={row.image} size={30} />}
           <View className="flex-1 gap-1">
-            <View className="flex-row items-end justify-between gap-3">
-              <View className="flex-1">
+            <View className={`flex-row items-end justify-between gap-x-3 ${isCompact ? 'flex-wrap' : ''}`}>
+              <View className="shrink">
                 <Text variant="caption">{row.name}</Text>
                 {row.detail && (
                   <Text variant="caption" color="textMuted">

@@ -9,14 +9,12 @@ import { View } from 'react-native';
 import { toDate, toLocalDate } from '../../../../shared/date/localDate';
 import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
+import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { useServices } from '../../../../shared/hooks/useServices';
 import { Icon, IconButton, Text, Touchable } from '../../../../shared/ui';
 import type { PeriodKind } from '../../domain/period';
 import type { CalendarPosition } from '../useCalendarPosition';
 import { usePeriodTitle } from '../usePeriodTitle';
-
-/** The header does not scroll, so large text must leave room for the days. */
-const MAX_TITLE_SCALE = 1.4;
 
 function TodayButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation(['calendar', 'common']);
@@ -41,6 +39,8 @@ export function PeriodBar({ kind, position }: { kind: PeriodKind; position: Cale
   const { t } = useTranslation('calendar');
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The header does not scroll, so large text must leave room for the days.
+  const titleVariant = useIsCompact() ? 'navigation' : 'body';
   const title = usePeriodTitle(kind)(position.period);
   useAnnouncement(useIsFocused() ? title : undefined);
 
@@ -63,12 +63,7 @@ export function PeriodBar({ kind, position }: { kind: PeriodKind; position: Cale
         onPress={() => setIsPickerOpen(true)}
         className="flex-1 flex-row items-center justify-center gap-1 px-1"
       >
-        <Text
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          weight="semibold"
-          color="onHeader"
-          className="shrink text-center"
-        >
+        <Text variant={titleVariant} weight="semibold" color="onHeader" className="shrink text-center">
           {title}
         </Text>
         <Icon icon={ChevronDown} size={16} color="onHeader" />

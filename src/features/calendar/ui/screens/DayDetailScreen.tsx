@@ -8,7 +8,7 @@ import { selectCurrentLocalDate } from '../../../../shared/date/clockSlice';
 import { toDate } from '../../../../shared/date/localDate';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
-import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
+import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
 import { Button, StatusView, TopBar } from '../../../../shared/ui';
 import { DayList } from '../../../diary/ui/components/DayList';
@@ -18,15 +18,13 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const { t } = useTranslation(['calendar', 'diary', 'common']);
   const { formatDate } = useLocalization();
   const bottomPadding = useBottomPadding();
-  const isCompact = useIsCompact();
+  const currentYearStyle = useHasNarrowColumns() ? 'monthDay' : 'weekdayMonthDay';
   const currentDate = useAppSelector(selectCurrentLocalDate);
   const isCurrentYear = isSameYear(toDate(localDate), toDate(currentDate));
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottomPadding }}>
-      <TopBar
-        title={formatDate(localDate, isCurrentYear && !isCompact ? 'weekdayMonthDay' : 'shortMonthDayYear')}
-      />
+      <TopBar title={formatDate(localDate, isCurrentYear ? currentYearStyle : 'shortMonthDayYear')} />
       <View className="flex-1">
         <DayList
           localDate={localDate}
