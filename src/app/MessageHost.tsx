@@ -53,7 +53,7 @@ function MessageBar({ message }: { message: Message }) {
       {offersCheckIn && (
         <Touchable
           label={t('actions.checkIn')}
-          className="justify-center ps-3"
+          className="min-w-11 justify-center ps-3"
           onPress={() => {
             dispatch(dismissMessage());
             checkIn();

@@ -11,8 +11,6 @@ const DATE_STYLES = {
   shortMonthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
   /** January 2027 */
   monthYear: { year: 'numeric', month: 'long' },
-  /** Wednesday */
-  weekday: { weekday: 'long' },
   /** Wed */
   shortWeekday: { weekday: 'short' },
   /** W */
@@ -20,6 +18,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
+
+/** These stand alone as titles, but many languages write weekdays and months in lower case. */
+const TITLE_STYLES: readonly DateStyle[] = ['weekdayMonthDay', 'monthYear', 'shortWeekday'];
 
 /** Stored dates and times have no zone. They are formatted as UTC, so the device's zone cannot shift them. */
 export function createFormatters(formatLocale: string, uses24HourClock: boolean) {
@@ -41,7 +42,8 @@ export function createFormatters(formatLocale: string, uses24HourClock: boolean)
     formatTime: (localTime: LocalTime) => timeFormat.format(new Date(`2000-01-01T${localTime}:00Z`)),
     formatDate: (localDate: LocalDate, style: DateStyle) => {
       dateFormats[style] ??= new Intl.DateTimeFormat(dateLocale, { ...DATE_STYLES[style], timeZone: 'UTC' });
-      return dateFormats[style].format(new Date(`${localDate}T12:00:00Z`));
+      const text = dateFormats[style].format(new Date(`${localDate}T12:00:00Z`));
+      return TITLE_STYLES.includes(style) ? text.charAt(0).toUpperCase() + text.slice(1) : text;
     },
   };
 }

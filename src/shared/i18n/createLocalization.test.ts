@@ -2,7 +2,12 @@ import { createLocalization } from './createLocalization';
 import { resolveLanguage } from './languages';
 
 function localize(languageTag: string, uses24HourClock = true) {
-  const deviceLocale = { languageTags: [languageTag], firstWeekday: 1 as const, uses24HourClock, usesOunces: false };
+  const deviceLocale = {
+    languageTags: [languageTag],
+    firstWeekday: 1 as const,
+    uses24HourClock,
+    usesOunces: false,
+  };
   return createLocalization(resolveLanguage([languageTag]), deviceLocale);
 }
 
@@ -29,6 +34,10 @@ test.each([
   [false, /^3:20\sPM$/],
 ])('follows uses24HourClock = %s', (uses24HourClock, expected) => {
   expect(localize('en-US', uses24HourClock).formatTime('15:20')).toMatch(expected);
+});
+
+test('capitalizes a date that stands as a title', () => {
+  expect(localize('fr-FR').formatDate('2027-01-13', 'weekdayMonthDay')).toBe('Mercredi 13 janvier');
 });
 
 test('shows Gregorian dates on a device with another calendar', () => {

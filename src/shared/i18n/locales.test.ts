@@ -31,7 +31,9 @@ describe.each(LANGUAGES)('%s', (language) => {
   test("has exactly the English keys, each plural in exactly the language's forms", () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = [...englishStrings.keys()].flatMap((key) =>
-      PLURAL_SUFFIX.test(key) ? pluralCategories.map((form) => key.replace(PLURAL_SUFFIX, `_${form}`)) : [key],
+      PLURAL_SUFFIX.test(key)
+        ? pluralCategories.map((form) => key.replace(PLURAL_SUFFIX, `_${form}`))
+        : [key],
     );
 
     expect([...strings.keys()].sort()).toEqual([...new Set(expectedKeys)].sort());

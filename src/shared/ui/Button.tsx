@@ -52,7 +52,7 @@ export function Button({
         variant={size === 'large' ? 'body' : 'caption'}
         weight="semibold"
         color={style.color}
-        className="shrink text-center"
+        className="min-w-0 shrink text-center"
       >
         {label}
       </Text>

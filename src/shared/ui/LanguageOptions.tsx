@@ -30,7 +30,10 @@ export function LanguageOptions({ layout, onSelect }: LanguageOptionsProps) {
           onSelect={() => onSelect(language)}
           className={`flex-row items-center gap-3 rounded-chip py-2 ${optionClass}`}
         >
-          <Text className="shrink" style={getFontStyle(language, 'medium')}>
+          <Text
+            className={layout === 'grid' ? 'shrink text-center' : 'shrink'}
+            style={getFontStyle(language, 'medium')}
+          >
             {LANGUAGE_NAMES[language]}
           </Text>
           {layout === 'list' && <RadioMark isSelected={language === activeLanguage} />}

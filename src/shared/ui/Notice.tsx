@@ -26,7 +26,9 @@ export function Notice({ text, tone = 'info', children }: NoticeProps) {
     <View className={`flex-row gap-2.5 rounded-chip p-3 ${className}`}>
       <Icon icon={icon} size={18} color={color} />
       <View className="flex-1 items-start gap-2">
-        <Text variant="caption">{text}</Text>
+        <Text variant="caption" className="self-stretch">
+          {text}
+        </Text>
         {children}
       </View>
     </View>

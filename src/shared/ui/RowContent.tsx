@@ -36,11 +36,11 @@ export function RowContent({ title, subtitle, value, icon, tint, isDestructive }
       )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text color={color} className="shrink">
+          <Text color={color} className="max-w-full shrink">
             {title}
           </Text>
           {value && (
-            <Text color="textMuted" className="shrink">
+            <Text color="textMuted" className="max-w-full shrink">
               {value}
             </Text>
           )}

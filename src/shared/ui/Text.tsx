@@ -42,6 +42,7 @@ export function Text({
       className={`${variantStyle.className} ${className}`}
       // Large styles scale less than body text, as they do in the system's own apps.
       maxFontSizeMultiplier={typography[variant].maxScale}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         getFontStyle(language, weight ?? variantStyle.weight),
         { color: colors[color], writingDirection: isRtlLanguage(language) ? 'rtl' : 'ltr' },

@@ -47,7 +47,7 @@ export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'su
         )}
       </View>
       {/* The spacer centres the title, and yields its width to a long one. */}
-      {action ?? <View className="w-11 shrink-[100]" />}
+      {action ?? <View className="w-11 shrink-[100000]" />}
     </View>
   );
 }

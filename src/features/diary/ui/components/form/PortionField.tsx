@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
+import { useHasNarrowColumns } from '../../../../../shared/hooks/useHasNarrowColumns';
 import { useIsCompact } from '../../../../../shared/hooks/useIsCompact';
 import { useLocalization } from '../../../../../shared/i18n/LocalizationProvider';
 import { selectDeviceLocale } from '../../../../../shared/system/systemSlice';
@@ -15,14 +16,12 @@ import { usePortionText } from '../../usePortionText';
 import { CountStepper } from './CountStepper';
 import { TypedPortionField } from './TypedPortionField';
 
-/** On a narrower screen, four tiles in a row would be narrower than their longest words. */
-const MIN_FOUR_COLUMN_WIDTH = 375;
 const EMPTY_TYPED_PORTION = { kind: 'typed', text: '', unit: 'g' } as const;
 
-function getBasisClass(tileCount: number, screenWidth: number, isCompact: boolean): string {
+function getBasisClass(tileCount: number, hasNarrowColumns: boolean, isCompact: boolean): string {
   if (isCompact) return 'basis-[45%]';
   if (tileCount !== 4) return 'basis-[30%]';
-  return screenWidth < MIN_FOUR_COLUMN_WIDTH ? 'basis-[45%]' : 'basis-[20%]';
+  return hasNarrowColumns ? 'basis-[45%]' : 'basis-[20%]';
 }
 
 interface PortionFieldProps {
@@ -40,7 +39,7 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
   const { formatGrams } = useLocalization();
   const { formatFullPortion } = usePortionText();
   const { usesOunces } = useAppSelector(selectDeviceLocale);
-  const { width } = useWindowDimensions();
+  const hasNarrowColumns = useHasNarrowColumns();
   const isCompact = useIsCompact();
 
   const selectedLabelKey = portion?.kind === 'preset' ? portion.labelKey : null;
@@ -48,7 +47,7 @@ export const PortionField = memo(function PortionField(props: PortionFieldProps)
     .filter(({ labelKey }) => usesOunces || !labelKey.endsWith('FlOz') || labelKey === selectedLabelKey)
     .sort((first, second) => first.grams - second.grams);
   const selectedPreset = presets.find(({ labelKey }) => labelKey === selectedLabelKey);
-  const basisClass = getBasisClass(presets.length + 1, width, isCompact);
+  const basisClass = getBasisClass(presets.length + 1, hasNarrowColumns, isCompact);
 
   function renderTile(title: string, detail: string, isSelected: boolean, tilePortion: DraftPortion) {
     return (
