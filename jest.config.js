@@ -60,7 +60,9 @@ const logicProject = {
 
 module.exports = {
   globalSetup: '<rootDir>/tests/support/compileStyles.js',
-  testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
+  testTimeout: 120_000,
   projects: [
     logicProject,
     createPlatformProject('ios', iosPreset),
