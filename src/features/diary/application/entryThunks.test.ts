@@ -134,6 +134,32 @@ describe('updateEntry', () => {
     expect([...services.disk.photoFiles.values()]).toEqual(['sample:photo', 'sample:photo']);
   });
 
+  test.each([
+    { change: { portionGrams: 33 }, expected: [{ categoryId: 'cola', usualPortion: { portionGrams: 33 } }] },
+    { change: { categoryId: 'lemonade' }, expected: [{ categoryId: 'lemonade' }, { categoryId: 'cola' }] },
+  ])('remembers the same-day correction $change for the next entry', async ({ change, expected }) => {
+    const entry = buildFoodEntry();
+    const { store } = await launchStore({ scenario: { entries: [entry] } });
+
+    await store.dispatch(updateEntry(entry, { fields: buildEntryFields(change) }));
+
+    expect(selectRecentFoods(store.getState())).toMatchObject(expected);
+  });
+
+  test.each([
+    ['was logged on an earlier day', { localDate: '2027-01-12' }],
+    ['followed a craving', { cravingId: 'craving' }],
+    ['precedes a later entry with another portion', { portionGrams: 250 }],
+  ])('keeps the usual portion when the edited entry %s', async (_condition, overrides) => {
+    const entry = buildFoodEntry(overrides);
+    const { store } = await launchStore({ scenario: { entries: [entry, buildFoodEntry()] } });
+    const fields = buildEntryFields({ localDate: entry.localDate, portionGrams: 33 });
+
+    await store.dispatch(updateEntry(entry, { fields }));
+
+    expect(selectRecentFoods(store.getState())).toMatchObject([{ usualPortion: { portionGrams: 330 } }]);
+  });
+
   test('removes the coordinates', async () => {
     const entry = buildFoodEntry({ latApprox: 1.23, lonApprox: 4.56 });
     const { store, services } = await launchStore({ scenario: { entries: [entry] } });
@@ -153,6 +179,16 @@ describe('deleteEntry', () => {
     await store.dispatch(deleteEntry(entry));
 
     expect(await readStoredDiary(services)).toMatchObject({ entries: [], photoPaths: [] });
+  });
+
+  test('removes an entry whose photo files are missing', async () => {
+    const entry = buildFoodEntry();
+    const { store, services } = await launchStore({ scenario: { entries: [entry] } });
+    services.disk.photoFiles.clear();
+
+    await store.dispatch(deleteEntry(entry));
+
+    expect((await readStoredDiary(services)).entries).toEqual([]);
   });
 
   test('works on a disk that is full until the photos are gone', async () => {

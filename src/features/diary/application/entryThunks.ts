@@ -5,10 +5,10 @@ import { resolveCraving, type Outcome } from '../domain/craving';
 import type { RecordKey } from '../domain/diaryMonth';
 import type { DraftPhoto } from '../domain/entryDraft';
 import { estimateSugarGrams } from '../domain/estimateSugarGrams';
-import type { EntryFields, FoodEntry } from '../domain/foodEntry';
+import type { EntryFields, EntryPortion, FoodEntry } from '../domain/foodEntry';
 import { changeDiary } from './diaryThunks';
 import { preparePhotoFiles } from './entryPhotos';
-import { recordRecentFood } from './recentFoodsSlice';
+import { recordRecentFood, selectRecentFoods } from './recentFoodsSlice';
 
 /** The craving that an entry resolves. */
 export interface CravingLink extends RecordKey {
@@ -53,6 +53,28 @@ function addCurrentLocation(key: RecordKey): AppThunk<Promise<void>> {
   };
 }
 
+function pickPortion({ portionGrams, portionLabelKey, portionCount }: EntryPortion): EntryPortion {
+  return { portionGrams, portionLabelKey, portionCount };
+}
+
+/**
+ * Applies a same-day correction to the recent foods, or the next form would preselect the mistake. An entry after a
+ * craving is skipped, because it can be a smaller portion.
+ */
+function correctRecentFood(storedEntry: FoodEntry, fields: EntryFields): AppThunk {
+  return (dispatch, getState) => {
+    const recentFood = selectRecentFoods(getState()).find(
+      (food) => food.categoryId === storedEntry.categoryId,
+    );
+    const isSourceOfUsualPortion =
+      storedEntry.cravingId === null &&
+      toLocalDate(new Date(storedEntry.createdAt)) === toLocalDate(new Date()) &&
+      recentFood?.usualPortion?.portionGrams === storedEntry.portionGrams;
+    if (isSourceOfUsualPortion)
+      dispatch(recordRecentFood({ categoryId: fields.categoryId, usualPortion: pickPortion(fields) }));
+  };
+}
+
 export function saveEntry({ id, fields, photo, location, cravingLink }: NewEntry): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const currentDate = toLocalDate(new Date());
@@ -82,19 +104,18 @@ export function saveEntry({ id, fields, photo, location, cravingLink }: NewEntry
       }),
     );
 
-    const { categoryId, portionGrams, portionLabelKey, portionCount } = fields;
-    const usualPortion =
-      cravingLink?.outcome === 'smaller' ? null : { portionGrams, portionLabelKey, portionCount };
-    dispatch(recordRecentFood({ categoryId, usualPortion }));
+    const usualPortion = cravingLink?.outcome === 'smaller' ? null : pickPortion(fields);
+    dispatch(recordRecentFood({ categoryId: fields.categoryId, usualPortion }));
     if (location === 'current') void dispatch(addCurrentLocation({ id, localDate: fields.localDate }));
   };
 }
 
 export function updateEntry(key: RecordKey, { fields, photo, location }: EntryEdit): AppThunk<Promise<void>> {
   return async (dispatch) => {
+    let storedEntry: FoodEntry | undefined;
     await dispatch(
       changeDiary(async (repository) => {
-        const storedEntry = await repository.findEntry(key);
+        storedEntry = await repository.findEntry(key);
         if (!storedEntry) throw new Error(`No entry has id ${key.id} and localDate ${key.localDate}`);
         const photoFiles = photo && (await dispatch(preparePhotoFiles(photo)));
         const entry: FoodEntry = {
@@ -113,6 +134,7 @@ export function updateEntry(key: RecordKey, { fields, photo, location }: EntryEd
         };
       }),
     );
+    if (storedEntry) dispatch(correctRecentFood(storedEntry, fields));
     if (location === 'current')
       void dispatch(addCurrentLocation({ id: key.id, localDate: fields.localDate }));
   };
