@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/createFakeServices';
-import { buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
+import { buildCraving, buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
 import { createFakeCameraView } from '../../../../dev/views/createFakeCameraView';
 import { completeLogFood, openLogForm, pickFood } from '../../../../tests/support/logFood';
 import { readStoredDiary } from '../../../../tests/support/readStoredDiary';
-import { advanceClock, pressControl, renderApp, typeText } from '../../../../tests/support/renderApp';
+import {
+  advanceClock,
+  pressControl,
+  renderApp,
+  resumeApp,
+  typeText,
+} from '../../../../tests/support/renderApp';
 import { StorageFullError } from '../../../shared/storage/storageErrors';
 
 describe('Log food', () => {
@@ -229,4 +235,44 @@ describe('Entry detail', () => {
       localTime: '09:00',
     });
   });
+
+  test('logs another food at the current time when the photo is dated tomorrow', async () => {
+    const services = await renderApp({ scenario: { entries: [buildFoodEntry()] } });
+    await pressControl(/^Cola/);
+    setTimeZone('Pacific/Honolulu');
+    await resumeApp('2027-01-13T09:30:00Z');
+
+    await pressControl('Another food in this photo');
+    await pickFood('Doughnut');
+    await pressControl('Save');
+
+    expect((await readStoredDiary(services)).entries).toMatchObject([
+      { localDate: '2027-01-13', localTime: '09:00' },
+      { localDate: '2027-01-12', localTime: '23:30' },
+    ]);
+  });
+
+  test('shows the outcome of a craving that is stored in an earlier month than the entry', async () => {
+    const craving = buildCraving({ localDate: '2026-12-31', localTime: '23:55', outcome: 'smaller' });
+    const entry = buildFoodEntry({ createdAt: '2027-01-01T00:05:00.000Z', cravingId: craving.id });
+    await renderApp({ scenario: { entries: [entry], cravings: [craving] } });
+
+    await pressControl(/^Cola/);
+
+    expect(screen.getByText('A smaller portion')).toBeOnTheScreen();
+  });
+});
+
+test('hidden numbers leave no sugar figure on Today, Entry detail, the form or the picker', async () => {
+  const sugarFigure = /\b(35|10\.6)\b/;
+  await renderApp({ scenario: { entries: [buildFoodEntry()], settings: { areNumbersHidden: true } } });
+
+  for (const name of [/^Cola/, 'Edit', 'Search']) await pressControl(name);
+
+  // The screens below the picker stay mounted, but are hidden from the screen reader.
+  const options = { includeHiddenElements: true };
+  expect(screen.getAllByText('Cola', options).length).toBeGreaterThanOrEqual(4);
+  expect(screen.queryAllByText(sugarFigure, options)).toEqual([]);
+  expect(screen.queryAllByLabelText(sugarFigure, options)).toEqual([]);
+  expect(screen.queryAllByHintText(sugarFigure, options)).toEqual([]);
 });

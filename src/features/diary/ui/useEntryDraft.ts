@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LogFoodParams, SourcePurpose } from '../../../app/navigation/routes';
-import { toLocalTime } from '../../../shared/date/localDate';
+import { toLocalDate, toLocalTime } from '../../../shared/date/localDate';
 import { useAppSelector } from '../../../shared/hooks/storeHooks';
 import { useServices } from '../../../shared/hooks/useServices';
 import { selectFoodsById } from '../../catalog/application/foodSelectors';
@@ -46,7 +46,12 @@ function createDraftFromEntry(
     case 'repeat':
       return { ...EMPTY_DRAFT, ...choices, ...(food && { food: toEntryFood(food) }), photo: copyablePhoto };
     case 'samePhoto':
-      return { ...EMPTY_DRAFT, photo: copyablePhoto, dateTime };
+      // After a flight westwards the entry can be dated tomorrow, which `saveEntry` refuses.
+      return {
+        ...EMPTY_DRAFT,
+        photo: copyablePhoto,
+        dateTime: localDate > toLocalDate(new Date()) ? null : dateTime,
+      };
   }
 }
 

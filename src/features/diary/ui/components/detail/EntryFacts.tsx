@@ -5,18 +5,27 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { addLocalDays, toLocalDate } from '../../../../../shared/date/localDate';
 import { useAppSelector } from '../../../../../shared/hooks/storeHooks';
 import { useLocalization } from '../../../../../shared/i18n/LocalizationProvider';
 import { ListGroup, ListRow, Text } from '../../../../../shared/ui';
 import { selectLoadedCraving } from '../../../application/diarySlice';
 import type { FoodEntry } from '../../../domain/foodEntry';
+import { useDiaryMonths } from '../../useDiaryMonths';
 import { usePortionText } from '../../usePortionText';
+
+/** The craving began shortly before `createdAt`, which can be in another month than the entry's `localDate`. */
+function useCravingOutcome({ cravingId, createdAt }: FoodEntry) {
+  const createdDate = toLocalDate(new Date(createdAt));
+  useDiaryMonths(cravingId === null ? [] : [addLocalDays(createdDate, -1), createdDate]);
+  return useAppSelector((state) => selectLoadedCraving(state, cravingId)?.outcome);
+}
 
 export function EntryFacts({ entry }: { entry: FoodEntry }) {
   const { t } = useTranslation('diary');
   const { formatTime, formatPercent, formatNumber } = useLocalization();
   const { formatFullPortion } = usePortionText();
-  const outcome = useAppSelector((state) => selectLoadedCraving(state, entry.cravingId)?.outcome);
+  const outcome = useCravingOutcome(entry);
   const { latApprox, lonApprox, note } = entry;
   return (
     <ListGroup>
