@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 // NativeWind ignores `className` in tests without this import. It slows rendering, so only this file has it.
 import 'react-native-css-interop/dist/runtime/components';
 import { createFakeServices } from '../../dev/createFakeServices';
@@ -90,6 +90,17 @@ test('dismisses the confirmation when another screen opens', async () => {
   await pressControl('Log food');
 
   expect(screen.queryByText('Saved to your diary')).toBeNull();
+});
+
+test('opens Today when a reminder is opened', async () => {
+  const { reminderScheduler } = await renderApp();
+  await pressControl('Skills', 'tab');
+  await pressControl(/Take a pause/);
+
+  act(() => reminderScheduler.openReminder());
+  await advanceClock();
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
 test('checks in from the centre button', async () => {

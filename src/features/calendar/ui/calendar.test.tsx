@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/createFakeServices';
 import { completeLogFood } from '../../../../tests/support/logFood';
+import { readStoredDiary } from '../../../../tests/support/readStoredDiary';
 import { buildCraving, buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
 import {
   advanceClock,
@@ -144,4 +145,19 @@ test("logging from a past day's detail changes only that day", async () => {
 
   expect(getButton(/January 11, 1 entry/)).toBeVisible();
   expect(getButton(/January 13, Today, 1 entry/)).toBeVisible();
+});
+
+test("logging from a past day's detail adds no location and no check-in", async () => {
+  const services = await openCalendar({ scenario: { settings: { locationEnabled: true } } });
+  services.locationProvider.status = 'granted';
+
+  await pressControl(/January 11, No entries/);
+  await pressControl('Log food');
+  await completeLogFood();
+  await pressControl('Back');
+  await pressControl('Today', 'tab');
+
+  const { entries } = await readStoredDiary(services);
+  expect(entries).toMatchObject([{ localDate: '2027-01-11', latApprox: null, lonApprox: null }]);
+  expect(screen.getByLabelText('Check-ins in the last 7 days: 0')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { buildFoodEntry } from '../../../../dev/scenarios/recordBuilders';
-import { launchStore } from '../../../../tests/support/launchStore';
+import { flushAsyncWork, launchStore } from '../../../../tests/support/launchStore';
 import { readStoredDiary } from '../../../../tests/support/readStoredDiary';
 import { LANGUAGES } from '../../../shared/i18n/languages';
 import { selectPickableFoods } from '../../diary/application/recentFoodSelectors';
@@ -63,6 +63,7 @@ test('changing an own food leaves its past entries as they are', async () => {
   const { store, services } = await launchStore({ scenario: { entries: [entry] } });
 
   store.dispatch(saveCustomFoods([{ ...plumCake, name: 'Renamed', sugarPer100g: 1 }]));
+  await flushAsyncWork();
 
   expect((await readStoredDiary(services)).entries).toEqual([entry]);
 });

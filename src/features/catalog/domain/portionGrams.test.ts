@@ -1,9 +1,18 @@
+import { FakeSystem } from '../../../../dev/FakeSystem';
+import { createLocalization } from '../../../shared/i18n/createLocalization';
 import { LANGUAGES } from '../../../shared/i18n/languages';
 import { getPortionRange, parsePortion, parsePortionGrams } from './portionGrams';
 
 describe.each(LANGUAGES)('in %s', (locale) => {
   test.each(['330,5', '330.5'])('reads %s as 330.5', (text) => {
     expect(parsePortionGrams(text, locale)).toBe(330.5);
+  });
+
+  test.each([330, 1000, 1250.5])('reads %d g as the app itself formats it', (grams) => {
+    const deviceLocale = { ...new FakeSystem().locale, languageTags: [locale === 'ar' ? 'ar-EG' : locale] };
+    const { formatGrams, formatLocale } = createLocalization(locale, deviceLocale);
+
+    expect(parsePortionGrams(formatGrams(grams), formatLocale)).toBe(grams);
   });
 });
 

@@ -31,6 +31,13 @@ test('buys the standard yearly plan when the trial is switched off', async () =>
   expect(await billing.getEntitlement()).toMatchObject({ tier: 'yearly', inTrial: false });
 });
 
+test('offers no trial to an account that is not eligible', async () => {
+  await openPlus((billing) => billing.setTrialEligibility(false));
+
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
 test('preselects an available plan, without a trial switch, when the store omits the yearly one', async () => {
   await openPlus((billing) =>
     jest
@@ -65,6 +72,7 @@ test('marks the button as busy during a purchase', async () => {
 
 test.each([
   ['refuse', 'Start free trial', /declined the purchase/],
+  ['cancel', 'Start free trial', /cancelled/i],
   ['succeed', 'Restore', /no active Plus to restore/],
   ['unreachable', 'Manage subscription', /store can't be reached/],
 ] as const)('in mode %s, %s shows %s', async (mode, buttonName, expectedText) => {
