@@ -32,6 +32,10 @@ export function toMonthKey(localDate: LocalDate): MonthKey {
   return localDate.slice(0, 'YYYY-MM'.length);
 }
 
+export function isSameLocalYear(first: LocalDate, second: LocalDate): boolean {
+  return first.startsWith(second.slice(0, 'YYYY'.length));
+}
+
 /** The distinct months of `localDates`, in order of first appearance. */
 export function getMonthKeys(localDates: readonly LocalDate[]): MonthKey[] {
   return [...new Set(localDates.map(toMonthKey))];

@@ -7,11 +7,11 @@ export function usePermission(service: PermissionService) {
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
 
   useEffect(() => {
-    const refresh = () => void service.hasPermission().then(setIsGranted);
-    refresh();
+    const refreshPermission = () => void service.hasPermission().then(setIsGranted);
+    refreshPermission();
     const subscription = AppState.addEventListener(
       'change',
-      (appState) => appState === 'active' && refresh(),
+      (appState) => appState === 'active' && refreshPermission(),
     );
     return () => subscription.remove();
   }, [service]);

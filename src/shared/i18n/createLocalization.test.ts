@@ -1,7 +1,7 @@
 import { createLocalization } from './createLocalization';
 import { resolveLanguage } from './languages';
 
-function localize(languageTag: string, uses24HourClock = true) {
+function buildLocalization(languageTag: string, uses24HourClock = true) {
   const deviceLocale = {
     languageTags: [languageTag],
     firstWeekday: 1 as const,
@@ -18,7 +18,7 @@ test.each([
   ['ru-RU', 3, '3 стакана'],
   ['ru-RU', 11, '11 стаканов'],
 ])('picks the plural form in %s for %s without a native Intl.PluralRules', (languageTag, count, expected) => {
-  expect(localize(languageTag).i18n.t('portions:glass.count', { count })).toBe(expected);
+  expect(buildLocalization(languageTag).i18n.t('portions:glass.count', { count })).toBe(expected);
 });
 
 test.each([
@@ -26,31 +26,31 @@ test.each([
   ['de-DE', /^1\.250,5\sg$/],
   ['ar-EG', /^١٬٢٥٠٫٥/],
 ])('interpolates numbers in the format of %s', (languageTag, expected) => {
-  expect(localize(languageTag).formatGrams(1250.5)).toMatch(expected);
+  expect(buildLocalization(languageTag).formatGrams(1250.5)).toMatch(expected);
 });
 
 test.each([
   [true, /^15:20$/],
   [false, /^3:20\sPM$/],
 ])('follows uses24HourClock = %s', (uses24HourClock, expected) => {
-  expect(localize('en-US', uses24HourClock).formatTime('15:20')).toMatch(expected);
+  expect(buildLocalization('en-US', uses24HourClock).formatTime('15:20')).toMatch(expected);
 });
 
 test('capitalizes a date that stands as a title', () => {
-  expect(localize('fr-FR').formatDate('2027-01-13', 'weekdayMonthDay')).toBe('Mercredi 13 janvier');
+  expect(buildLocalization('fr-FR').formatDate('2027-01-13', 'weekdayMonthDay')).toBe('Mercredi 13 janvier');
 });
 
 test('shows Gregorian dates on a device with another calendar', () => {
-  expect(localize('en-TH-u-ca-buddhist').formatDate('2027-01-13', 'monthYear')).toBe('January 2027');
+  expect(buildLocalization('en-TH-u-ca-buddhist').formatDate('2027-01-13', 'monthYear')).toBe('January 2027');
 });
 
 test("shows a stored date and time unchanged in the device's new time zone", () => {
   setTimeZone('Pacific/Kiritimati');
-  const { formatDate, formatTime } = localize('en-GB');
+  const { formatDate, formatTime } = buildLocalization('en-GB');
 
   expect([formatDate('2027-01-10', 'monthDay'), formatTime('10:30')]).toEqual(['10 January', '10:30']);
 });
 
 test('loads only English and the active language', () => {
-  expect(Object.keys(localize('ja-JP').i18n.store.data)).toEqual(['en', 'ja']);
+  expect(Object.keys(buildLocalization('ja-JP').i18n.store.data)).toEqual(['en', 'ja']);
 });

@@ -12,14 +12,12 @@ export interface TopBarProps {
   /** A string, or an element such as a step indicator. */
   title?: ReactNode;
   exitKind?: 'back' | 'close';
-  /** Defaults to going back. */
-  onExit?: () => void;
   /** One icon button at the end. */
   action?: ReactNode;
   variant?: 'surface' | 'onDark';
 }
 
-export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'surface' }: TopBarProps) {
+export function TopBar({ title, exitKind = 'back', action, variant = 'surface' }: TopBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -30,7 +28,7 @@ export function TopBar({ title, exitKind = 'back', onExit, action, variant = 'su
         icon={exitKind === 'back' ? ArrowLeft : X}
         isDirectional
         variant={variant}
-        onPress={onExit ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <View className={typeof title === 'string' ? 'shrink grow' : 'flex-1'}>
         {typeof title === 'string' ? (

@@ -99,7 +99,7 @@ describe('an interrupted restore', () => {
   const entries = [keptEntry, movedEntry, addedEntry];
 
   /** Relaunches on the same disk, without the injected fault or the old process's queue. */
-  function relaunch({ disk, backupFiles }: FakeServices) {
+  function relaunchStore({ disk, backupFiles }: FakeServices) {
     const services = createFakeServices(disk);
     for (const [path, content] of backupFiles.files) services.backupFiles.files.set(path, content);
     return launchStore({ services });
@@ -133,7 +133,7 @@ describe('an interrupted restore', () => {
       await flushAsyncWork();
       jest.clearAllTimers();
 
-      const nextApp = await relaunch(app.services);
+      const nextApp = await relaunchStore(app.services);
       const interrupted = await readStoredDiary(nextApp.services);
       expect(interrupted.entries.slice(0, 2).map(({ id }) => id)).toEqual([keptEntry.id, storedEntry.id]);
       expect(interrupted.photoPaths).toEqual(interrupted.entries.flatMap(listPhotoPaths).sort());

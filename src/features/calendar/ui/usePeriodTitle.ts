@@ -1,7 +1,6 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { selectCurrentLocalDate } from '../../../shared/date/clockSlice';
-import { toDate } from '../../../shared/date/localDate';
+import { isSameLocalYear } from '../../../shared/date/localDate';
 import { useAppSelector } from '../../../shared/hooks/storeHooks';
 import { useLocalization } from '../../../shared/i18n/LocalizationProvider';
 import type { Period, PeriodKind } from '../domain/period';
@@ -13,7 +12,7 @@ export function usePeriodTitle(kind: PeriodKind): (period: Period) => string {
   const currentDate = useAppSelector(selectCurrentLocalDate);
   return ({ firstDate, lastDate }) => {
     if (kind === 'month') return formatDate(firstDate, 'monthYear');
-    const isCurrentYear = isSameYear(toDate(lastDate), toDate(currentDate));
+    const isCurrentYear = isSameLocalYear(lastDate, currentDate);
     const start = formatDate(firstDate, 'shortMonthDay');
     const end = formatDate(lastDate, 'shortMonthDay');
     if (isCurrentYear) return t('dateRange', { start, end });

@@ -8,12 +8,12 @@ export function addPlusListeners(startListening: StartListening): void {
   startListening({
     actionCreator: activateApp,
     effect: async (_action, listenerApi) => {
-      const refresh = () => void listenerApi.dispatch(refreshEntitlement());
-      refresh();
+      const startRefresh = () => void listenerApi.dispatch(refreshEntitlement());
+      startRefresh();
       if (isSubscribed) return;
 
       isSubscribed = true;
-      const unsubscribe = listenerApi.extra.billing.onEntitlementChanged(refresh);
+      const unsubscribe = listenerApi.extra.billing.onEntitlementChanged(startRefresh);
       // The pause ends only when the listeners are cleared, so a discarded store leaves no subscription behind.
       await listenerApi.pause(new Promise(() => undefined)).finally(unsubscribe);
     },

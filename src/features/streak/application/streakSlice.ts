@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { localDateSchema, TIMESTAMP_REGEX, timestampSchema } from '../../../shared/date/dateSchemas';
 import { toLocalDate } from '../../../shared/date/localDate';
+import { createTimestamp } from '../../../shared/date/timestamp';
 import { mergeEarliest } from '../../../shared/records/mergeEarliest';
 
 /** Each check-in's `createdAt`, keyed by its `localDate`. */
@@ -29,7 +30,7 @@ export const streakSlice = createSlice({
   reducers: {
     recordCheckIn: {
       prepare: () => ({
-        payload: { localDate: toLocalDate(new Date()), createdAt: new Date().toISOString() },
+        payload: { localDate: toLocalDate(new Date()), createdAt: createTimestamp() },
       }),
       reducer(state, { payload }: PayloadAction<{ localDate: string; createdAt: string }>) {
         state.checkIns[payload.localDate] ??= payload.createdAt;

@@ -65,16 +65,16 @@ export function BadgeCelebration() {
 
   const badges = BADGES.filter((badge) => shownIds.includes(badge.id));
   const onlyBadge = badges.length === 1 ? badges[0] : undefined;
-  const dismiss = () => dispatch(markCelebrated(shownIds));
+  const dismissCelebration = () => dispatch(markCelebrated(shownIds));
 
   return (
     <Sheet
       isVisible={isFocused && badges.some((badge) => uncelebratedIds.includes(badge.id))}
       title={onlyBadge ? t('celebration.single') : t('celebration.several', { count: badges.length })}
-      onClose={dismiss}
+      onClose={dismissCelebration}
     >
       {onlyBadge ? <SingleBadge badge={onlyBadge} /> : <SeveralBadges badges={badges} />}
-      <Button label={t('celebration.dismiss')} onPress={dismiss} />
+      <Button label={t('celebration.dismiss')} onPress={dismissCelebration} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectCurrentLocalDate } from '../../../../shared/date/clockSlice';
-import type { LocalDate } from '../../../../shared/date/localDate';
+import { isSameLocalYear } from '../../../../shared/date/localDate';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useIsCompact } from '../../../../shared/hooks/useIsCompact';
 import { useLocalization } from '../../../../shared/i18n/LocalizationProvider';
@@ -35,10 +35,6 @@ interface BadgeCellProps {
   onPress: () => void;
 }
 
-function isSameYear(first: LocalDate, second: LocalDate): boolean {
-  return first.startsWith(second.slice(0, 'YYYY'.length));
-}
-
 export function BadgeCell({ status, columnCount, onPress }: BadgeCellProps) {
   const { badge, earnedDate, progress } = status;
   const { t } = useTranslation('badges');
@@ -53,7 +49,7 @@ export function BadgeCell({ status, columnCount, onPress }: BadgeCellProps) {
 
   const dateText =
     earnedDate &&
-    formatDate(earnedDate, isSameYear(earnedDate, currentDate) ? 'shortMonthDay' : 'shortMonthDayYear');
+    formatDate(earnedDate, isSameLocalYear(earnedDate, currentDate) ? 'shortMonthDay' : 'shortMonthDayYear');
   const progressText =
     progress !== null && progress.value > 0
       ? t('progress', { value: progress.value, total: progress.threshold })

@@ -1,11 +1,10 @@
 import plateImage from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
-import { isSameYear } from 'date-fns/isSameYear';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../../app/navigation/routes';
 import { selectCurrentLocalDate } from '../../../../shared/date/clockSlice';
-import { toDate } from '../../../../shared/date/localDate';
+import { isSameLocalYear } from '../../../../shared/date/localDate';
 import { useAppSelector } from '../../../../shared/hooks/storeHooks';
 import { useBottomPadding } from '../../../../shared/hooks/useBottomPadding';
 import { useHasNarrowColumns } from '../../../../shared/hooks/useHasNarrowColumns';
@@ -20,7 +19,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const bottomPadding = useBottomPadding();
   const currentYearStyle = useHasNarrowColumns() ? 'monthDay' : 'weekdayMonthDay';
   const currentDate = useAppSelector(selectCurrentLocalDate);
-  const isCurrentYear = isSameYear(toDate(localDate), toDate(currentDate));
+  const isCurrentYear = isSameLocalYear(localDate, currentDate);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: bottomPadding }}>
