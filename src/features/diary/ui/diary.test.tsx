@@ -208,6 +208,20 @@ describe('Entry detail', () => {
     expect((await readStoredDiary(services)).entries).toMatchObject([{ sugarGrams: 9 }]);
   });
 
+  test('stays on the day when Back is pressed during a slow deletion', async () => {
+    const services = await renderApp({ scenario: { entries: [buildFoodEntry()] } });
+    await pressControl('Calendar', 'tab');
+    await pressControl(/January 13/);
+    await pressControl(/^Cola/);
+    services.faults.onCall = () => new Promise((resolve) => setTimeout(resolve, 100));
+
+    for (const name of ['Delete entry', 'Delete', 'Back']) await pressControl(name);
+    await advanceClock(2000);
+
+    expect(screen.getByText('Entry deleted')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+
   test('logs an entry again with its own copy of the photo', async () => {
     const services = await renderApp({
       scenario: { entries: [buildFoodEntry({ localDate: '2027-01-13' })] },

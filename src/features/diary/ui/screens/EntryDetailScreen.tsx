@@ -29,6 +29,11 @@ export function EntryDetailScreen({ navigation, route: { params } }: ScreenProps
     navigation.navigate('LogFood', { source: { entryId: params.entryId, purpose } });
   }
 
+  // The user can leave during a slow deletion, and `goBack` would then close the screen below.
+  function closeIfFocused() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <Screen
       title={formatDayName(entry.localDate)}
@@ -45,7 +50,7 @@ export function EntryDetailScreen({ navigation, route: { params } }: ScreenProps
           label={t('detail.samePhoto')}
           onPress={() => openForm('samePhoto')}
         />
-        <DeleteEntryButton entry={entry} onDeleted={() => navigation.goBack()} />
+        <DeleteEntryButton entry={entry} onDeleted={closeIfFocused} />
       </View>
     </Screen>
   );
