@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PORT = 8081;
+// Expo's global types declare the values of `process.env` as `any`.
+const environment = process.env as Record<string, string | undefined>;
 
 export default defineConfig({
   timeout: 120_000,
@@ -15,7 +17,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'UTC',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: environment.CHROMIUM_PATH ?? which.sync('chromium') },
   },
   projects: [
     { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
@@ -26,7 +28,7 @@ export default defineConfig({
     // Requesting the bundle makes Metro build it before the first test's timeout starts.
     url: `http://localhost:${PORT}/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true`,
     timeout: 600_000,
-    reuseExistingServer: !process.env.CI,
+    reuseExistingServer: !environment.CI,
     env: { EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
   },
 });
