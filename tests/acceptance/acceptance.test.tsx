@@ -146,12 +146,12 @@ describe('acceptance 8: a seven-day streak', () => {
     expect(screen.getByText('Full week')).toBeOnTheScreen();
   });
 
-  test('starts again after a skipped day', async () => {
+  test('shows 0 after a skipped day', async () => {
     await renderApp({ scenario: { checkInDates: listLocalDates('2027-01-07', 7) } });
 
     await resumeApp('2027-01-15T08:00:00Z');
 
-    expect(screen.getByText('Start a streak')).toBeOnTheScreen();
+    expect(screen.getByText('0 days so far')).toBeOnTheScreen();
   });
 });
 

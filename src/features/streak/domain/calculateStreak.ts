@@ -32,8 +32,9 @@ export function calculateLongestStreak(
   const dayNumbers = new Set(listPastDates(checkInDates, currentLocalDate).map(toDayNumber));
   let longestStreak = 0;
   for (const dayNumber of dayNumbers) {
-    if (!dayNumbers.has(dayNumber + 1))
+    if (!dayNumbers.has(dayNumber + 1)) {
       longestStreak = Math.max(longestStreak, countConsecutiveDays(dayNumbers, dayNumber));
+    }
   }
   return longestStreak;
 }

@@ -16,6 +16,8 @@ function useStreakHint(streak: number): string {
   const isBadgeAhead = useAppSelector(
     (state) => milestone !== undefined && milestone > selectLongestStreak(state),
   );
+  const hasStreakEnded = useAppSelector((state) => streak === 0 && selectLongestStreak(state) > 0);
+  if (hasStreakEnded) return t('zeroDays', { value: streak });
   if (streak === 0 || milestone === undefined) return t('common:quickActions.checkInHint');
   return t(isBadgeAhead ? 'nextBadge' : 'nextMilestone', { count: milestone });
 }
