@@ -74,6 +74,7 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   globalIgnores(['dist', 'bench/dist', '**/.expo', 'android', 'ios', 'coverage', 'test-results']),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },

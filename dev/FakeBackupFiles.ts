@@ -60,8 +60,9 @@ export class FakeBackupFiles implements BackupFileService {
       if (!filePath.startsWith(path)) continue;
       const [name = '', childName] = filePath.slice(path.length).split('/');
       if (childName === undefined) listing.files.set(name, this.openFile(filePath, content));
-      else if (!listing.directories.has(name))
+      else if (!listing.directories.has(name)) {
         listing.directories.set(name, this.openDirectory(`${path}${name}/`));
+      }
     }
     return listing;
   }

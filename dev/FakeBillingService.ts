@@ -142,7 +142,8 @@ export class FakeBillingService implements BillingService {
     const { mode } = this;
     if (mode === 'slow') await waitFor(SLOW_DELAY_MS);
     if (mode === 'timeout') await waitFor(TIMEOUT_MS);
-    if (mode === 'timeout' || mode === 'unreachable')
+    if (mode === 'timeout' || mode === 'unreachable') {
       throw new Error(`Store request failed in mode "${mode}"`);
+    }
   }
 }

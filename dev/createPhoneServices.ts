@@ -31,8 +31,9 @@ export async function createPhoneServices(): Promise<Services> {
     DevSettings.addMenuItem(`Scenario: ${name}`, () => void replaceData(createScenario()));
   }
   for (const [name, applyFault] of Object.entries(FAULTS)) {
-    if (PHONE_FAULT_PREFIX.test(name))
+    if (PHONE_FAULT_PREFIX.test(name)) {
       DevSettings.addMenuItem(`Fault: ${name}`, () => void applyFault(fakes));
+    }
   }
   await restoreFakePurchase(services);
   return services;

@@ -22,8 +22,9 @@ async function renderLayer(sourceName, size, scale = 1) {
   const margin = Math.round((size * (1 - scale)) / 2);
   const layer = sharp(path.join(ASSET_DIRECTORY, 'source', `${sourceName}.svg`)).resize(size - 2 * margin);
   if (margin < 0) layer.extract({ left: -margin, top: -margin, width: size, height: size });
-  if (margin > 0)
+  if (margin > 0) {
     layer.extend({ top: margin, bottom: margin, left: margin, right: margin, background: TRANSPARENT });
+  }
   return { input: await layer.png().toBuffer() };
 }
 

@@ -67,8 +67,9 @@ export function generateDiary({
       localDate === currentDate ? entryCounts[entryCounts.length - 1] : random.pickItem(entryCounts);
     const dayEntries = MEAL_TIMES.slice(0, entryCount).map((time) => generateEntry(random, localDate, time));
     entries.push(...dayEntries);
-    if (random.pickIndex(4) > 0)
+    if (random.pickIndex(4) > 0) {
       cravings.push(generateCraving(random, localDate, dayEntries[dayEntries.length - 1]));
+    }
   }
   return { entries, cravings, checkInDates: dates.slice(0, -1) };
 }

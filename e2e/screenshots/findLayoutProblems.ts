@@ -14,8 +14,9 @@ export function findLayoutProblems(): string[] {
     const element = node.parentElement;
     if (!element || !isShown(element)) continue;
     const text = node.textContent ?? '';
-    if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1)
+    if (element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1) {
       problems.add(`truncated: ${text}`);
+    }
 
     for (const word of text.matchAll(/[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}\d]+/gu)) {
       const range = document.createRange();
@@ -24,8 +25,9 @@ export function findLayoutProblems(): string[] {
       const { left, right } = range.getBoundingClientRect();
       const lineTops = new Set([...range.getClientRects()].map((rectangle) => Math.round(rectangle.top)));
       if (lineTops.size > 1) problems.add(`broken word: ${word[0]}`);
-      if ((left < -1 || right > innerWidth + 1) && !isInSideScroller(element))
+      if ((left < -1 || right > innerWidth + 1) && !isInSideScroller(element)) {
         problems.add(`off screen: ${text}`);
+      }
     }
   }
 

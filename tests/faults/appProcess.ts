@@ -40,8 +40,9 @@ export function killProcess(services: FakeServices): FakeServices {
   jest.clearAllTimers();
   jest.setSystemTime(nowMs);
   const nextServices = createFakeServices(services.disk);
-  for (const [uri, content] of services.photoStorage.cacheFiles)
+  for (const [uri, content] of services.photoStorage.cacheFiles) {
     nextServices.photoStorage.cacheFiles.set(uri, content);
+  }
   return nextServices;
 }
 

@@ -20,8 +20,9 @@ function createFault(
       if (!isCounted(call)) return;
       const callIndex = callCount++;
       // An interrupted copy leaves a truncated file.
-      if (callIndex === faultIndex && call.operation === 'copyPhoto')
+      if (callIndex === faultIndex && call.operation === 'copyPhoto') {
         disk.photoFiles.set(call.target, 'truncated');
+      }
       if (callIndex === faultIndex || (isPersistent && callIndex > faultIndex)) return onFault();
     };
     return () => callCount > faultIndex;

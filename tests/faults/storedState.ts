@@ -42,6 +42,7 @@ export async function expectMemoryToEqualStorage({ store, services }: AppProcess
   // A store without the launch sequence, so that reading repairs nothing.
   const stored = await createAppStore(createFakeServices(copyDisk(services.disk)));
   expect(getProfile(store.getState())).toEqual(getProfile(stored.store.getState()));
-  for (const [monthKey, month] of Object.entries(selectLoadedMonths(store.getState())))
+  for (const [monthKey, month] of Object.entries(selectLoadedMonths(store.getState()))) {
     expect(month).toEqual(await stored.context.diaryRepository.readMonth(monthKey));
+  }
 }

@@ -43,14 +43,16 @@ export class ReferenceModel {
 
   abandonExpiredCravings(): void {
     for (const craving of this.cravings) {
-      if (craving.state === 'open' && Date.now() - craving.openedAtMs > CRAVING_TIMEOUT_MS)
+      if (craving.state === 'open' && Date.now() - craving.openedAtMs > CRAVING_TIMEOUT_MS) {
         craving.state = 'abandoned';
+      }
     }
   }
 
   practiseSkill(skillIndex: number): void {
-    if (skillIndex < FREE_SKILL_COUNT && skillIndex <= this.practiceCounts.length)
+    if (skillIndex < FREE_SKILL_COUNT && skillIndex <= this.practiceCounts.length) {
       this.practiceCounts[skillIndex] = (this.practiceCounts[skillIndex] ?? 0) + 1;
+    }
   }
 
   getStreak(): number {

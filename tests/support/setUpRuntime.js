@@ -28,6 +28,7 @@ beforeEach(() => {
 afterEach(() => {
   jest.clearAllTimers();
   setTimeZone('UTC');
-  if (consoleMessages.length > 0)
+  if (consoleMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${consoleMessages.join('\n')}`);
+  }
 });

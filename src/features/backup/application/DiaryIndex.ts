@@ -12,13 +12,15 @@ export class DiaryIndex {
 
   /** Rejects if any month is unreadable. */
   async addStoredMonths(): Promise<void> {
-    for (const monthKey of await this.repository.listMonthKeys())
+    for (const monthKey of await this.repository.listMonthKeys()) {
       this.addRecords(await this.repository.readMonth(monthKey));
+    }
   }
 
   addRecords({ entries, cravings }: DiaryMonth): void {
-    for (const { id, localDate } of [...entries, ...cravings])
+    for (const { id, localDate } of [...entries, ...cravings]) {
       this.monthKeysById.set(id, toMonthKey(localDate));
+    }
     for (const path of entries.flatMap(listPhotoPaths)) this.referencedPaths.add(path);
   }
 

@@ -69,8 +69,9 @@ test('export, Delete all data and restore return the same diary and photo bytes'
       const app = await launchStore({ scenario: records });
       const { services } = app;
       app.store.dispatch(saveCustomFoods(foods));
-      for (const path of services.disk.photoFiles.keys())
+      for (const path of services.disk.photoFiles.keys()) {
         services.disk.photoFiles.set(path, `${bytes}:${path}`);
+      }
       const expected = await readEverything(app);
 
       await runExport(app);

@@ -47,8 +47,9 @@ async function writeMonth(
     const paths = listPhotoPaths(entry);
     const existingPaths = paths.filter((path) => photoStorage.hasPhoto(path));
     if (existingPaths.length < paths.length) missingPhotoCount += 1;
-    for (const path of existingPaths)
+    for (const path of existingPaths) {
       await directory.writePhoto(toPhotoFileName(path), photoStorage.getUri(path));
+    }
   }
   return missingPhotoCount;
 }

@@ -26,8 +26,9 @@ export function shareCsv(
       text += formatCsvRows(rows, dialect);
       rowCount += rows.length;
     }
-    if (rowCount > 0)
+    if (rowCount > 0) {
       await backupFiles.shareCsv(`Smidgen-${table.name}-${toLocalDate(new Date())}.csv`, text);
+    }
     return { rowCount, skippedMonthKeys };
   };
 }

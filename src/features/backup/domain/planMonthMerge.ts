@@ -76,8 +76,9 @@ export function planMonthMerge(month: DiaryMonth, context: MergeContext): Requir
     if (latestEntry === storedEntry && copies.length === 0) continue;
     change.entries.push(entry);
     change.photoCopies.push(...copies);
-    if (storedEntry && toMonthKey(storedEntry.localDate) !== toMonthKey(entry.localDate))
+    if (storedEntry && toMonthKey(storedEntry.localDate) !== toMonthKey(entry.localDate)) {
       change.removedEntries.push(storedEntry);
+    }
   }
   return change.entries.length + change.cravings.length > 0 ? change : null;
 }

@@ -39,8 +39,9 @@ function buildMonthly<Item>(
 function recordMonthReads({ faults }: FakeServices): Set<string> {
   const monthKeys = new Set<string>();
   faults.onCall = ({ operation, target }) => {
-    if (operation === 'getItem' && target.startsWith(MONTH_KEY_PREFIX))
+    if (operation === 'getItem' && target.startsWith(MONTH_KEY_PREFIX)) {
       monthKeys.add(target.slice(MONTH_KEY_PREFIX.length));
+    }
   };
   return monthKeys;
 }

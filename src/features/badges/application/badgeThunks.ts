@@ -42,8 +42,9 @@ function awardRecordBadges({ entries = [], cravings = [] }: DiaryChange): AppThu
 export function awardChangeBadges(change: DiaryChange): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const recordAward = dispatch(awardRecordBadges(change));
-    if (change.entries && selectHasLockedCriterion(getState(), 'loggedWeek'))
+    if (change.entries && selectHasLockedCriterion(getState(), 'loggedWeek')) {
       dispatch(awardBadges({ loggedDayCount: await dispatch(readLoggedDayCount(change.entries)) }));
+    }
     await recordAward;
   };
 }

@@ -39,8 +39,9 @@ test('shows earned dates, progress and check-in totals', async () => {
     'Week in pictures, Log on all 7 days of a week, Locked, 2 of 7',
     'Longest streak, 6 days',
     'Total check-ins, 7',
-  ])
+  ]) {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  }
 });
 
 test("opens a badge's detail sheet", async () => {
@@ -78,8 +79,9 @@ test('waits for the tabs, then celebrates all new badges in one sheet', async ()
   await pressControl('Back');
   await advanceClock(CELEBRATION_TIMEOUT_MS);
 
-  for (const expectedText of ['2 new badges', 'First spark', 'Plus member'])
+  for (const expectedText of ['2 new badges', 'First spark', 'Plus member']) {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  }
 });
 
 test('celebrates only after an open sheet closes, because iOS presents one modal at a time', async () => {

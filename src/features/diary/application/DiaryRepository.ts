@@ -66,8 +66,9 @@ export class DiaryRepository {
 
     const writeChange = async () => {
       await this.writeOperations(operations);
-      for (const { sourceUri, path } of change.photoCopies ?? [])
+      for (const { sourceUri, path } of change.photoCopies ?? []) {
         await this.photoStorage.copyPhoto(sourceUri, path);
+      }
       await this.writeMonths(writes);
     };
     const isDeletion = change.removedEntries !== undefined && change.entries === undefined;
@@ -106,8 +107,9 @@ export class DiaryRepository {
   /** Returns the operations whose repair failed. They stay stored for the next change or launch. Never rejects. */
   private async repairOperations(operations: readonly PendingOperation[]): Promise<PendingOperation[]> {
     const failedOperations: PendingOperation[] = [];
-    for (const operation of operations)
+    for (const operation of operations) {
       await this.repairOperation(operation).catch(() => failedOperations.push(operation));
+    }
     // A repair is idempotent, so a finished operation that stays stored does no harm.
     await this.writeOperations(failedOperations).catch(() => undefined);
     return failedOperations;
@@ -144,8 +146,9 @@ export class DiaryRepository {
   }
 
   private async undoWrites(writes: readonly MonthWrite[]): Promise<void> {
-    for (const { monthKey, previousMonth } of writes)
+    for (const { monthKey, previousMonth } of writes) {
       await this.monthStorage.writeMonth(monthKey, previousMonth);
+    }
   }
 
   private async deletePhotos(paths: readonly string[]): Promise<void> {

@@ -30,8 +30,9 @@ export class MonthStorage {
   }
 
   async writeMonth(monthKey: MonthKey, month: DiaryMonth): Promise<void> {
-    if (month.entries.length + month.cravings.length === 0)
+    if (month.entries.length + month.cravings.length === 0) {
       return this.storage.removeItem(KEY_PREFIX + monthKey);
+    }
     const text = encodeValue(monthFormat, month);
     await this.storage.setItem(KEY_PREFIX + monthKey, text);
     this.lastValue = { text, month };

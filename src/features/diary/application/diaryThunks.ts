@@ -21,8 +21,9 @@ function readMonthIntoState(monthKey: MonthKey): AppThunk<Promise<void>> {
 function reloadStaleMonths(monthKeys: readonly MonthKey[] = []): AppThunk<Promise<void>> {
   return async (dispatch, getState, { diaryRepository }) => {
     const repairedKeys = diaryRepository.takeRepairedMonthKeys();
-    for (const monthKey of new Set([...monthKeys, ...repairedKeys, ...selectStaleMonthKeys(getState())]))
+    for (const monthKey of new Set([...monthKeys, ...repairedKeys, ...selectStaleMonthKeys(getState())])) {
       await dispatch(readMonthIntoState(monthKey));
+    }
   };
 }
 

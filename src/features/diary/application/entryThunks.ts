@@ -70,8 +70,9 @@ function correctRecentFood(storedEntry: FoodEntry, fields: EntryFields): AppThun
       storedEntry.cravingId === null &&
       toLocalDate(new Date(storedEntry.createdAt)) === toLocalDate(new Date()) &&
       recentFood?.usualPortion?.portionGrams === storedEntry.portionGrams;
-    if (isSourceOfUsualPortion)
+    if (isSourceOfUsualPortion) {
       dispatch(recordRecentFood({ categoryId: fields.categoryId, usualPortion: pickPortion(fields) }));
+    }
   };
 }
 
@@ -135,8 +136,9 @@ export function updateEntry(key: RecordKey, { fields, photo, location }: EntryEd
       }),
     );
     if (storedEntry) dispatch(correctRecentFood(storedEntry, fields));
-    if (location === 'current')
+    if (location === 'current') {
       void dispatch(addCurrentLocation({ id: key.id, localDate: fields.localDate }));
+    }
   };
 }
 

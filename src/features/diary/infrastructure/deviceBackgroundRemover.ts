@@ -9,8 +9,9 @@ export const deviceBackgroundRemover: BackgroundRemover = {
 
   async removeBackground(photoUri) {
     const nativeModule = getBackgroundRemoverModule();
-    if (nativeModule === null)
+    if (nativeModule === null) {
       throw new Error('The background-remover native module is not part of this build');
+    }
 
     const outputDirectory = new Directory(Paths.cache, 'BackgroundRemover');
     outputDirectory.create({ idempotent: true });

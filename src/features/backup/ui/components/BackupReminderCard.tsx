@@ -21,10 +21,11 @@ function useIsReminderDue(): boolean {
   );
 
   useEffect(() => {
-    if (loadedMonths)
+    if (loadedMonths) {
       void dispatch(hasEnoughEntriesForReminder()).then(
         (hasEnough) => hasEnough && setHasEnoughEntries(true),
       );
+    }
   }, [dispatch, loadedMonths]);
 
   return isEnabled && hasEnoughEntries;

@@ -46,9 +46,9 @@ export function BackupScreen() {
   useAnnouncement(result ? t('exported') : undefined);
 
   function handleExportError(error: unknown) {
-    if (error instanceof TaskCancelledError)
+    if (error instanceof TaskCancelledError) {
       dispatch(showMessage({ kind: 'info', text: t('exportCancelled') }));
-    else setErrorText(t(error instanceof StorageFullError ? 'errors.exportFull' : 'errors.exportFailed'));
+    } else setErrorText(t(error instanceof StorageFullError ? 'errors.exportFull' : 'errors.exportFailed'));
   }
 
   const [startExport] = useExclusiveAction(async () => {

@@ -72,8 +72,9 @@ export function RestoreScreen() {
     );
   }
 
-  if (step.name === 'done')
+  if (step.name === 'done') {
     return <RestoreResult backup={step.backup} changedEntryCount={step.changedEntryCount} />;
+  }
 
   if (step.name === 'preview') {
     const { backup, notice } = step;

@@ -11,7 +11,8 @@ export function DayTotal({ title, entries }: { title: string; entries: readonly 
   const areNumbersHidden = useAppSelector(selectAreNumbersHidden);
 
   if (entries.length === 0) return <SugarHeading title={t('day.noEntries')} sugarGrams={null} />;
-  if (areNumbersHidden)
+  if (areNumbersHidden) {
     return <SugarHeading title={t('day.entryCount', { count: entries.length })} sugarGrams={null} />;
+  }
   return <SugarHeading title={title} sugarGrams={sumSugarGrams(entries)} />;
 }

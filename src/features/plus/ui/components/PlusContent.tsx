@@ -65,12 +65,13 @@ export function PlusContent({ actions }: { actions: BillingActions }) {
   const hasPlus = useAppSelector(selectHasPlus);
   const hasEverHadPlus = useAppSelector(selectHasEverHadPlus);
 
-  if (hasPlus)
+  if (hasPlus) {
     return actions.outcome === 'purchased' ? (
       <PurchaseSuccess actions={actions} />
     ) : (
       <Membership actions={actions} />
     );
+  }
   return (
     <>
       {hasEverHadPlus && <Notice text={t('expired')} />}

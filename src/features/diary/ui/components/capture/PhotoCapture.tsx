@@ -40,8 +40,9 @@ export function PhotoCapture({ onCapture }: { onCapture: (photo: DraftPhoto) => 
   function openLibrary() {
     capturePhoto(async () => {
       const result = await photoPicker.pickPhoto();
-      if (result.status === 'denied')
+      if (result.status === 'denied') {
         dispatch(showMessage({ kind: 'error', text: t('camera.libraryDenied') }));
+      }
       return result.status === 'picked' ? result.uri : null;
     });
   }
