@@ -10,6 +10,7 @@ const BACKGROUNDS_BY_TEXT: Partial<Record<ColorName, ColorName[]>> = {
   plus: ['surface', 'plusSurface'],
   danger: ['background', 'surface', 'dangerSurface'],
   onPrimary: ['primary'],
+  onHeader: ['headerSurface'],
   onInverse: ['inverseSurface'],
   inverseAccent: ['inverseSurface'],
 };

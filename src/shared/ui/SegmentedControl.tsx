@@ -13,7 +13,12 @@ const TONES = {
     color: 'text',
   },
   // Yoga widens a row with growing children to all available width, which would wrap it below the title.
-  onHeader: { trackClass: 'bg-white/20', selectedClass: 'bg-surface', segmentClass: '', color: 'onHeader' },
+  onHeader: {
+    trackClass: 'bg-headerSurface',
+    selectedClass: 'bg-surface',
+    segmentClass: '',
+    color: 'onHeader',
+  },
 } as const;
 
 interface Segment<Value> {

@@ -21,7 +21,7 @@ function TodayButton({ onPress }: { onPress: () => void }) {
   const isIconOnly = useHasNarrowColumns();
   return (
     <Touchable label={t('goToToday')} onPress={onPress} className="min-w-11 justify-center">
-      <View className="items-center rounded-full bg-white/20 px-3 py-1.5">
+      <View className="items-center rounded-full bg-headerSurface px-3 py-1.5">
         {isIconOnly ? (
           <Icon icon={CalendarCheck} size={20} color="onHeader" />
         ) : (
