@@ -18,11 +18,13 @@ export function LicensesScreen() {
         ))}
       </ListGroup>
       <LegalSection textKey="licenses.model" icon={Sparkles} tint="tintViolet" />
-      <ListGroup title={t('licenses.artwork')}>
-        {credits.artwork.map((license) => (
-          <LicenseRow key={license.name} {...license} />
-        ))}
-      </ListGroup>
+      {(['artwork', 'software'] as const).map((group) => (
+        <ListGroup key={group} title={t(`licenses.${group}`)}>
+          {credits[group].map((license) => (
+            <LicenseRow key={license.name} {...license} />
+          ))}
+        </ListGroup>
+      ))}
     </LegalPage>
   );
 }
