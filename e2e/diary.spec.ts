@@ -48,3 +48,11 @@ test('a desktop window shows the app at the width of a phone', async ({ page }) 
   await expect(page.frameLocator('iframe').getByRole('button', { name: 'Log food' })).toBeVisible();
   expect((await page.locator('iframe').boundingBox())?.width).toBe(390);
 });
+
+test('reloading a desktop window does not apply its scenario again', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+
+  await page.goto('/?scenario=sample');
+
+  await expect(page).toHaveURL('/');
+});

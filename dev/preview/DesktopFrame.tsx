@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { FAULTS } from '../faultFlags';
 import { SCENARIOS } from '../scenarios/namedScenarios';
+import { consumeScenarioName } from './consumeScenarioName';
 
 const FRAME_NAME = 'phone';
 
@@ -18,6 +20,10 @@ function ParameterLinks({ title, name, values }: { title: string; name: string; 
 
 /** Shows the app in a phone-sized frame, beside links to its scenarios and faults. */
 export function DesktopFrame() {
+  const [frameUrl] = useState(location.href);
+  // The frame applies the scenario, so this page must not pass it on again after a reload.
+  useEffect(() => void consumeScenarioName(), []);
+
   return (
     <div
       style={{
@@ -34,7 +40,7 @@ export function DesktopFrame() {
       <iframe
         title="Smidgen"
         name={FRAME_NAME}
-        src={location.href}
+        src={frameUrl}
         style={{ width: 390, height: 'min(844px, 96vh)', flexShrink: 0, border: 0, borderRadius: 32 }}
       />
       <ParameterLinks title="Restart with a fault" name="fault" values={Object.keys(FAULTS)} />

@@ -4,11 +4,12 @@ import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { FAULTS, type FaultName } from '../faultFlags';
 import { restoreFakePurchase } from '../restoreFakePurchase';
 import { loadSamplePhotos } from '../samplePhotos/loadSamplePhotos';
-import { SCENARIOS, type ScenarioName } from '../scenarios/namedScenarios';
+import { SCENARIOS } from '../scenarios/namedScenarios';
 import { seedScenario } from '../scenarios/seedScenario';
 import { createFakeViews } from '../views/createFakeViews';
 import { enableBrowserPhotos } from './browserPhotos';
 import { BrowserSystem } from './BrowserSystem';
+import { consumeScenarioName } from './consumeScenarioName';
 import { IndexedDbMap } from './IndexedDbMap';
 
 declare global {
@@ -27,15 +28,12 @@ export async function createPreviewServices(): Promise<Services> {
   const services = { ...createFakeServices(disk), system: new BrowserSystem() };
   enableBrowserPhotos(services);
 
-  const scenarioName = url.searchParams.get('scenario') as ScenarioName | null;
+  const scenarioName = consumeScenarioName();
   if (scenarioName !== null) {
     disk.values.clear();
     disk.photoFiles.clear();
     const scenario = SCENARIOS[scenarioName]();
     if (scenario) await seedScenario(services, scenario, getPhotoUri);
-    // A reload must keep what the user adds to the scenario.
-    url.searchParams.delete('scenario');
-    history.replaceState(null, '', url);
   }
   await restoreFakePurchase(services);
   for (const faultName of url.searchParams.getAll('fault')) FAULTS[faultName as FaultName](services);
