@@ -8,7 +8,7 @@ export function SugarFigure({ sugarGrams, variant }: { sugarGrams: number; varia
   const figure = formatNumber(sugarGrams);
   const [prefix, suffix] = formatGrams(sugarGrams).split(figure);
   return (
-    <Text variant={variant} color="accent">
+    <Text variant={variant} color="accent" className="shrink-0">
       {prefix}
       {figure}
       <Text variant="heading" color="accent" style={{ lineHeight: typography[variant].lineHeight }}>
