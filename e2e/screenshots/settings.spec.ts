@@ -71,3 +71,10 @@ defineScreenshots(
     await capture('settings-delete-failed');
   },
 );
+
+defineScreenshots('software credits', { scenario: 'onboarded' }, async ({ t, page, press, capture }) => {
+  await press(t('today:openSettings'));
+  await press(t('legal:licenses.title'));
+  await page.getByText('intl-pluralrules').scrollIntoViewIfNeeded();
+  await capture('settings-licenses-software');
+});

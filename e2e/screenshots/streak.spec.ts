@@ -10,3 +10,9 @@ defineScreenshots('check-in', { scenario: 'sample' }, async ({ t, press, capture
 });
 
 defineScreenshots('ten-year streak', { scenario: 'ten-years' }, ({ capture }) => capture('streak-ten-years'));
+
+defineScreenshots('streak after a missed day', { scenario: 'sample' }, async ({ t, page, capture }) => {
+  await page.clock.fastForward('24:00:00');
+  await page.getByText(t('streak:start')).waitFor();
+  await capture('streak-after-missed-day');
+});
